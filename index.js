@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import App from './src/App';
+import { deviceServices } from './src/services/deviceServices';
+
+const services = { ...deviceServices };
+
+registerRootComponent(() => <App services={services} />);

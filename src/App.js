@@ -1,0 +1,49 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { JetBrainsMono_600SemiBold } from '@expo-google-fonts/jetbrains-mono/600SemiBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppNavigator from './AppNavigator';
+import ToastHost from './components/ToastHost';
+import { ImmersiveModeProvider } from './contexts/ImmersiveModeContext';
+import { ServicesContext } from './contexts/ServicesContext';
+import { ToastProvider } from './contexts/ToastContext';
+import { tw } from './utils/tw';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_800ExtraBold,
+  JetBrainsMono_600SemiBold,
+  ...MaterialCommunityIcons.font,
+};
+
+const App = ({ services, navigationRef }) => {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView style={tw`flex-1 bg-background`}>
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <ToastProvider>
+            <ImmersiveModeProvider>
+              <AppNavigator ref={navigationRef} />
+              <ToastHost />
+            </ImmersiveModeProvider>
+          </ToastProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

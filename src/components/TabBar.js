@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tw } from '../utils/tw';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** `tabs` are `{ name, label, icon }`. */
+const TabBar = ({ tabs, selectedIndex, onSelect }) => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      role="tablist"
+      style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}
+    >
+      {tabs.map(({ name, label, icon }, index) => {
+        const color = index === selectedIndex ? 'primary' : 'muted';
+
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={label}
+            aria-selected={index === selectedIndex}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => onSelect(name)}
+            style={tw`h-[52px] grow items-center justify-center gap-0.5`}
+          >
+            <Icon name={icon} color={color} />
+            {/* Seven labels fill 320 points, so they do not follow the system font scale. */}
+            <AppText
+              variant="label"
+              color={color}
+              allowFontScaling={false}
+              style={tw`text-[10px] leading-[12px] tracking-tight`}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default TabBar;

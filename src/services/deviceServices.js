@@ -1,0 +1,6 @@
+import PagerView from 'react-native-pager-view';
+import { files } from './files';
+import { readSolverTableBytes } from './solverTables';
+
+/** The services that need only the phone: no server, store or ad network. */
+export const deviceServices = { Pager: PagerView, files, readSolverTableBytes };

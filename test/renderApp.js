@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import BlankAdBanner from '../dev/BlankAdBanner';
+import App from '../src/App';
+import { deviceServices } from '../src/services/deviceServices';
+
+const SOLVER_TABLES_PATH = path.join(__dirname, '../assets/solver-tables.bin');
+
+const createTestServices = () => ({
+  ...deviceServices,
+  readSolverTableBytes: async () => new Uint8Array(await readFile(SOLVER_TABLES_PATH)),
+  files: { pickFile: jest.fn(), shareTextFile: jest.fn() },
+  AdBanner: BlankAdBanner,
+});
+
+/**
+ * Renders the whole app over the current content of AsyncStorage and opens `route`, if given.
+ * `services` override the test defaults. Resolves to `{ navigation, services }`.
+ */
+export const renderApp = async ({ route, params, services: serviceOverrides } = {}) => {
+  const navigation = createNavigationContainerRef();
+  const services = { ...createTestServices(), ...serviceOverrides };
+
+  await renderAsync(<App services={services} navigationRef={navigation} />);
+  await screen.findAllByRole('tab');
+  if (route) {
+    await act(async () => navigation.navigate(route, params));
+  }
+  return { navigation, services };
+};
+
+export const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
+
+export const openTab = (name) => fireEventAsync.press(screen.getByRole('tab', { name }));
