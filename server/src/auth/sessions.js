@@ -1,0 +1,40 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { ApiError } from '../apiError.js';
+
+const TOKEN_BYTE_COUNT = 32;
+const SESSION_LIFETIME_DAYS = 365;
+
+const hashToken = (token) => createHash('sha256').update(token).digest();
+
+const getBearerToken = (request) => {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!token) throw new ApiError('unauthorized', 'The Authorization header has no Bearer token.');
+  return token;
+};
+
+/** Returns the token of a new session. The database holds only its hash. */
+export const createSession = async (database, userId) => {
+  await database.query('DELETE FROM sessions WHERE expires_at <= now()');
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await database.query(
+    `INSERT INTO sessions (token_hash, user_id, expires_at)
+     VALUES ($1, $2, now() + make_interval(days => $3))`,
+    [hashToken(token), userId, SESSION_LIFETIME_DAYS],
+  );
+  return token;
+};
+
+/** Returns the id of the user whose token `request` carries, or throws `unauthorized`. */
+export const authenticateRequest = async (database, request) => {
+  const { rows } = await database.query(
+    'SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1 AND expires_at > now()',
+    [hashToken(getBearerToken(request))],
+  );
+  if (rows.length === 0) throw new ApiError('unauthorized', 'The token is unknown or expired.');
+  return rows[0].userId;
+};
+
+export const deleteSession = (database, request) =>
+  database.query('DELETE FROM sessions WHERE token_hash = $1', [
+    hashToken(getBearerToken(request)),
+  ]);
