@@ -1,0 +1,25 @@
+import ACHIEVEMENTS from '../content/achievements.json';
+
+export const getAchievementProgress = (progressById, achievementId) =>
+  progressById[achievementId] ?? { achievementId, value: 0, unlockedAt: null };
+
+/**
+ * Raises each achievement's value to its metric, capped at its target, so an unlock is permanent.
+ * Returns `progressById` itself when no value rises.
+ */
+export const updateAchievementProgress = (progressById, metrics, timestamp) => {
+  const updates = {};
+  for (const { id, metric, target } of ACHIEVEMENTS) {
+    const value = Math.min(metrics[metric], target);
+    if (value > getAchievementProgress(progressById, id).value) {
+      updates[id] = { achievementId: id, value, unlockedAt: value === target ? timestamp : null };
+    }
+  }
+  return Object.keys(updates).length === 0 ? progressById : { ...progressById, ...updates };
+};
+
+export const getUnlockedAchievements = (progressById) =>
+  ACHIEVEMENTS.filter(({ id }) => progressById[id]?.unlockedAt);
+
+export const findNewUnlocks = (previousProgressById, progressById) =>
+  getUnlockedAchievements(progressById).filter(({ id }) => !previousProgressById[id]?.unlockedAt);
