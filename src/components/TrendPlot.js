@@ -1,0 +1,92 @@
+import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { formatSolveTime } from '../domain/solveTime';
+import { getTimeTicksMs } from '../domain/trendSeries';
+import { COLORS, tw } from '../utils/tw';
+
+const MARGIN = { top: 18, right: 10, bottom: 22 };
+const DNF_MARK_Y = 6;
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_PROPS = { fill: COLORS.muted, fontSize: 11, fontFamily: tw`font-mono`.fontFamily };
+
+/** Formats as `9.5s`, `12s` or `1:30`. */
+const formatTick = (timeMs) =>
+  formatSolveTime(timeMs).replace(/\.00$|0$/, '') + (timeMs < 60_000 ? 's' : '');
+
+/** Joins consecutive finite values; a DNF or a missing average leaves a gap. */
+const buildLinePath = (valuesMs, getX, getY) =>
+  valuesMs
+    .map((valueMs, index) => {
+      if (!Number.isFinite(valueMs)) return '';
+      const command = Number.isFinite(valuesMs[index - 1]) ? 'L' : 'M';
+      // The zero-length segment draws an isolated value as a dot.
+      return `${command}${getX(index)} ${getY(valueMs)}h0`;
+    })
+    .join('');
+
+/** Draws `points` from `getTrendPoints`; at least one must have a finite time. */
+const TrendPlot = ({ points, width, height }) => {
+  const ticksMs = getTimeTicksMs(points);
+  const timesMs = points.map(({ timeMs }) => timeMs);
+  const averagesMs = points.map(({ averageMs }) => averageMs);
+  const bestIndex = timesMs.indexOf(Math.min(...timesMs));
+  const lastIndex = points.length - 1;
+
+  const labelWidth =
+    Math.max(...ticksMs.map((tickMs) => formatTick(tickMs).length)) * LABEL_CHARACTER_WIDTH;
+  const left = labelWidth + 10;
+  const right = width - MARGIN.right;
+  const bottom = height - MARGIN.bottom;
+  const rangeMs = ticksMs[ticksMs.length - 1] - ticksMs[0];
+  const getX = (index) => left + (right - left) * (lastIndex === 0 ? 0.5 : index / lastIndex);
+  const getY = (timeMs) => bottom - ((bottom - MARGIN.top) * (timeMs - ticksMs[0])) / rangeMs;
+
+  return (
+    <Svg width={width} height={height}>
+      {ticksMs.map((tickMs) => (
+        <G key={tickMs}>
+          <Line x1={left} x2={right} y1={getY(tickMs)} y2={getY(tickMs)} stroke={COLORS.border} />
+          <SvgText x={labelWidth} y={getY(tickMs) + 4} textAnchor="end" {...LABEL_PROPS}>
+            {formatTick(tickMs)}
+          </SvgText>
+        </G>
+      ))}
+      <SvgText
+        x={getX(0)}
+        y={height - 3}
+        textAnchor={lastIndex === 0 ? 'middle' : 'start'}
+        {...LABEL_PROPS}
+      >
+        {`Solve ${points[0].solveNumber}`}
+      </SvgText>
+      {lastIndex > 0 && (
+        <SvgText x={right} y={height - 3} textAnchor="end" {...LABEL_PROPS}>
+          {`Solve ${points[lastIndex].solveNumber}`}
+        </SvgText>
+      )}
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Path d={buildLinePath(timesMs, getX, getY)} stroke={COLORS.muted} strokeOpacity={0.5} />
+        {timesMs.map((timeMs, index) =>
+          timeMs === Infinity ? (
+            <Path
+              key={index}
+              d={`M${getX(index) - 3} ${DNF_MARK_Y - 3}l6 6m0 -6l-6 6`}
+              stroke={COLORS.danger}
+              strokeWidth={1.5}
+            />
+          ) : (
+            <Circle
+              key={index}
+              cx={getX(index)}
+              cy={getY(timeMs)}
+              r={index === bestIndex ? 4 : 2}
+              fill={index === bestIndex ? COLORS.primary : COLORS.foreground}
+            />
+          ),
+        )}
+        <Path d={buildLinePath(averagesMs, getX, getY)} stroke={COLORS.info} strokeWidth={3} />
+      </G>
+    </Svg>
+  );
+};
+
+export default TrendPlot;
