@@ -1,32 +1,29 @@
-import { randomUUID } from 'expo-crypto';
-import { createContext, useContext, useState, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { useClockTicks } from '../hooks/useClockTicks';
-import { createStore } from '../store/createStore';
-import { INITIAL_STATE } from '../store/initialState';
-import { selectSettings } from '../store/selectors';
-import { playHaptic } from '../utils/playHaptic';
+import { openDeviceStore } from './openDeviceStore';
 import { useToast } from './ToastContext';
 
 const StoreContext = createContext(null);
 
+/**
+ * Renders `children` once the saved state is loaded. When storage cannot be opened at all, it throws
+ * to the nearest error boundary, since starting from the defaults would hide the user's data.
+ */
 export const StoreProvider = ({ children }) => {
   const showToast = useToast();
-  const [store] = useState(() =>
-    createStore({
-      initialState: INITIAL_STATE,
-      createId: randomUUID,
-      getDate: () => new Date(),
-      onUnlock: ({ name, icon }, state) => {
-        showToast({ title: 'Achievement unlocked', message: name, icon, tone: 'primary' });
-        playHaptic('success', selectSettings(state));
-      },
-    }),
-  );
-  useClockTicks(store.dispatch);
+  const [store, setStore] = useState(null);
+  const [loadError, setLoadError] = useState(null);
 
-  return <StoreContext value={store}>{children}</StoreContext>;
+  useEffect(() => {
+    openDeviceStore(showToast).then(setStore, setLoadError);
+  }, [showToast]);
+  useClockTicks(store);
+
+  if (loadError) throw loadError;
+  return store && <StoreContext value={store}>{children}</StoreContext>;
 };
 
+/** Returns `{ getState, subscribe, dispatch, saveChanges }`. */
 export const useStore = () => useContext(StoreContext);
 
 export const useDispatch = () => useStore().dispatch;

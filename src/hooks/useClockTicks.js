@@ -1,16 +1,27 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
-import { useEffect, useState } from 'react';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
-/** Dispatches `clockTicked` at each local midnight and each return to the foreground. */
-export const useClockTicks = (dispatch) => {
-  const [tickCount, setTickCount] = useState(0);
-
-  useForegroundEffect(() => setTickCount((count) => count + 1));
-
+/**
+ * Dispatches `clockTicked` at each local midnight and each change of the app state. Like any action
+ * it retries a failed write, so unsaved changes get a last attempt when the app is left.
+ */
+export const useClockTicks = (store) => {
   useEffect(() => {
-    dispatch({ type: 'clockTicked' });
-    const timeoutId = setTimeout(() => setTickCount(tickCount + 1), startOfTomorrow() - Date.now());
-    return () => clearTimeout(timeoutId);
-  }, [dispatch, tickCount]);
+    if (!store) return undefined;
+
+    let timeoutId;
+    const updateClock = () => {
+      store.dispatch({ type: 'clockTicked' });
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(updateClock, startOfTomorrow() - Date.now());
+    };
+    updateClock();
+
+    const subscription = AppState.addEventListener('change', updateClock);
+    return () => {
+      clearTimeout(timeoutId);
+      subscription.remove();
+    };
+  }, [store]);
 };

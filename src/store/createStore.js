@@ -32,7 +32,7 @@ export const createStore = ({ initialState, createId, getDate, onUnlock }) => {
       const earnedAchievements = findNewUnlocks(previousProgress, state.achievementProgress).filter(
         ({ id }) => state.achievementProgress[id].unlockedAt === action.timestamp,
       );
-      listeners.forEach((listener) => listener());
+      listeners.forEach((listener) => listener(action));
       earnedAchievements.forEach((achievement) => onUnlock(achievement, state));
       return action;
     },

@@ -10,7 +10,7 @@ import {
 } from '../chunkedList';
 import { getTimerSession, updateTimerSession } from './timerSessions';
 
-export const createSolve = ({ id, timeMs, penalty, scramble, source, timestamp }) => ({
+export const createSolve = ({ id, timeMs, penalty, scramble = '', source, timestamp }) => ({
   id,
   timeMs: Math.floor(timeMs),
   penalty,

@@ -1,0 +1,12 @@
+export const STORAGE_VERSION = 1;
+
+// MIGRATIONS[n](name, value) converts a record from version n to n + 1. Never edit a released one.
+const MIGRATIONS = {};
+
+export const migrateRecord = ({ name, value, version }) => {
+  let migratedValue = value;
+  for (let sourceVersion = version; sourceVersion < STORAGE_VERSION; sourceVersion += 1) {
+    migratedValue = MIGRATIONS[sourceVersion](name, migratedValue);
+  }
+  return migratedValue;
+};

@@ -1,0 +1,23 @@
+import { subDays } from 'date-fns/subDays';
+
+export const getTimestampDaysAgo = (dayCount) => subDays(new Date(), dayCount).toISOString();
+
+export const createPremiumAction = () => ({
+  type: 'entitlementChanged',
+  entitlement: { premium: true, verifiedAt: new Date().toISOString(), orderRef: 'order-1' },
+});
+
+export const createSolveAction = (timeMs, fields = {}) => ({
+  type: 'solveRecorded',
+  timeMs,
+  penalty: 'none',
+  scramble: "D2 F' R U2 L' B D' R2 F U' L2 B' D R' F2 U L' D2 B R",
+  source: 'timer',
+  ...fields,
+});
+
+/** Returns one solve a day for `dayCount` days, the last of them yesterday. */
+export const createStreakActions = (dayCount) =>
+  Array.from({ length: dayCount }, (_, index) =>
+    createSolveAction(150_000, { timestamp: getTimestampDaysAgo(dayCount - index) }),
+  );
