@@ -5,7 +5,7 @@ const Z_AXIS = 2;
 const ALL_LAYERS = [-1, 0, 1];
 
 // In URFDLB order. `right` and `down` are the directions of a face's columns and rows in the net.
-const FACE_FRAMES = [
+export const FACE_FRAMES = [
   { normal: [0, 1, 0], right: [1, 0, 0], down: [0, 0, 1] },
   { normal: [1, 0, 0], right: [0, 0, -1], down: [0, -1, 0] },
   { normal: [0, 0, 1], right: [1, 0, 0], down: [0, -1, 0] },
