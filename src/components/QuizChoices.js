@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { getSpokenText } from '../utils/inlineNotation';
+import { tw } from '../utils/tw';
+import Card from './Card';
+import Icon from './Icon';
+import NotationText from './NotationText';
+
+// The longest choice that fits half of a 320-point screen beside its icon.
+const MAX_TWO_COLUMN_LENGTH = 11;
+
+const APPEARANCE_BY_STATE = {
+  open: { textColor: 'foreground' },
+  correct: { tone: 'success', icon: 'check-circle', labelPrefix: 'Correct answer: ' },
+  incorrect: { tone: 'danger', icon: 'close-circle', labelPrefix: 'Your answer, wrong: ' },
+  unselected: { textColor: 'muted' },
+};
+
+const getChoiceState = (choiceIndex, question, answer) => {
+  if (!answer) return 'open';
+  if (choiceIndex === question.answerIndex) return 'correct';
+  return choiceIndex === answer.choiceIndex ? 'incorrect' : 'unselected';
+};
+
+const QuizChoice = ({ text, state, onPress, style }) => {
+  const { tone, icon, textColor, labelPrefix = '' } = APPEARANCE_BY_STATE[state];
+
+  return (
+    <Card
+      aria-label={labelPrefix + getSpokenText(text)}
+      onPress={onPress}
+      style={[
+        tw`min-h-12 flex-row items-center gap-1.5 px-3 py-2.5`,
+        tone && tw`border-${tone} bg-${tone}/10`,
+        style,
+      ]}
+    >
+      <NotationText variant="label" color={textColor} text={text} style={tw`flex-1`} />
+      <View style={tw`w-5`}>{icon && <Icon name={icon} size={20} color={tone} />}</View>
+    </Card>
+  );
+};
+
+/** Under a figure, short choices use two columns, so that both fit a small screen. */
+const QuizChoices = ({ question, answer, onAnswer }) => {
+  const hasTwoColumns =
+    question.figure && question.choices.every((choice) => choice.length <= MAX_TWO_COLUMN_LENGTH);
+
+  return (
+    <View style={tw.style('flex-row flex-wrap gap-2', answer && 'pointer-events-none')}>
+      {question.choices.map((choice, choiceIndex) => (
+        <QuizChoice
+          key={choice}
+          text={choice}
+          state={getChoiceState(choiceIndex, question, answer)}
+          onPress={() => onAnswer(choiceIndex)}
+          style={hasTwoColumns ? tw`w-2/5 grow` : tw`w-full`}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default QuizChoices;

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { YELLOW_TOP_FACELETS, applyNotation } from '../cube/facelets';
+import { parseSequence } from '../cube/notation';
+import { dimForStage } from '../domain/stageMasks';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { describeHold } from '../utils/cubeDescriptions';
+import { describeDiagram } from '../utils/diagramDescriptions';
+import { tw } from '../utils/tw';
+import AppText from './AppText';
+import CubeDiagram from './CubeDiagram';
+import CubePlayer from './CubePlayer';
+
+const useDiagramSize = () => (useIsCompact() ? 136 : 208);
+
+const PlayerFigure = ({ setup, moves }) => (
+  <View style={useIsCompact() ? tw`h-64` : tw`h-80`}>
+    <CubePlayer
+      startFacelets={applyNotation(YELLOW_TOP_FACELETS, setup)}
+      moves={parseSequence(moves)}
+      isNotationHidden
+      shouldAutoPlay
+    />
+  </View>
+);
+
+const DiagramFigure = ({ setup, view, stageId = 'solved' }) => {
+  const size = useDiagramSize();
+  const facelets = dimForStage(applyNotation(YELLOW_TOP_FACELETS, setup), stageId);
+
+  return (
+    <View style={tw`items-center gap-1`}>
+      <CubeDiagram
+        facelets={facelets}
+        view={view}
+        size={size}
+        label={describeDiagram(facelets, view)}
+      />
+      <AppText variant="caption" color="muted">
+        {view === 'top' ? 'From above, with the front at the bottom' : describeHold(facelets)}
+      </AppText>
+    </View>
+  );
+};
+
+const COMPONENT_BY_VIEW = { player: PlayerFigure, corner: DiagramFigure, top: DiagramFigure };
+
+/** `figure.setup` is notation applied to a yellow-top cube; `figure.stageId` picks the dimming. */
+const QuizFigure = ({ figure }) => {
+  const Figure = COMPONENT_BY_VIEW[figure.view];
+  return <Figure {...figure} />;
+};
+
+export default QuizFigure;

@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { getSpokenText } from '../utils/inlineNotation';
+import { tw } from '../utils/tw';
+import NotationText from './NotationText';
+import Notice from './Notice';
+import QuizChoices from './QuizChoices';
+import QuizFigure from './QuizFigure';
+
+const describeFeedback = ({ choices, answerIndex, explanation }, { correct }) =>
+  correct
+    ? `Correct. ${explanation}`
+    : `Not quite. The answer is: ${choices[answerIndex]}. ${explanation}`;
+
+/** `answer` is `{ choiceIndex, correct }`, or undefined until the question is answered. */
+const QuizQuestion = ({ question, answer, onAnswer }) => {
+  const scrollViewRef = useRef(null);
+  const isCompact = useIsCompact();
+  const isMotionReduced = useReducedMotion();
+  useAnnouncement([getSpokenText(answer ? describeFeedback(question, answer) : question.prompt)]);
+
+  const scrollToFeedback = () => {
+    if (answer) scrollViewRef.current.scrollToEnd({ animated: !isMotionReduced });
+  };
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={scrollToFeedback}
+      contentContainerStyle={tw.style('px-4 pb-1', isCompact ? 'gap-2 pt-1' : 'gap-3 pt-3')}
+    >
+      <NotationText
+        role="heading"
+        variant="heading"
+        text={question.prompt}
+        style={isCompact ? tw`text-[16px] leading-[22px]` : tw`text-[20px] leading-[27px]`}
+      />
+      {question.figure && <QuizFigure figure={question.figure} />}
+      <QuizChoices question={question} answer={answer} onAnswer={onAnswer} />
+      {answer && (
+        <Notice
+          tone={answer.correct ? 'success' : 'danger'}
+          title={answer.correct ? 'Correct' : 'Not quite'}
+        >
+          <NotationText text={question.explanation} style={tw`text-[14px] leading-[20px]`} />
+        </Notice>
+      )}
+    </ScrollView>
+  );
+};
+
+export default QuizQuestion;

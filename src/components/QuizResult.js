@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { tw } from '../utils/tw';
+import AppText from './AppText';
+import Badge from './Badge';
+import UnlockedBadges from './UnlockedBadges';
+
+/** The score, the XP gained and the new badges. The parent supplies margins and buttons. */
+const QuizResult = ({ title, message, correctCount, questionCount, xpGained, achievements }) => {
+  const isCompact = useIsCompact();
+  const scoreLabel = `${correctCount} of ${questionCount} correct`;
+  useAnnouncement([title, scoreLabel]);
+
+  return (
+    <View style={tw`grow justify-center gap-3`}>
+      <View style={tw.style('items-center gap-2', !isCompact && 'py-4')}>
+        <View accessible aria-label={scoreLabel}>
+          <AppText variant="display">
+            {correctCount}/{questionCount}
+          </AppText>
+        </View>
+        <AppText role="heading" variant="title" style={tw`text-center`}>
+          {title}
+        </AppText>
+        <AppText color="muted" style={tw`text-center`}>
+          {message}
+        </AppText>
+        <Badge
+          icon="lightning-bolt"
+          label={`+${xpGained} XP`}
+          style={tw`self-center px-3 py-1.5`}
+        />
+      </View>
+      <UnlockedBadges achievements={achievements} />
+    </View>
+  );
+};
+
+export default QuizResult;
