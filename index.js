@@ -1,7 +1,22 @@
-import { registerRootComponent } from 'expo';
+import { registerRootComponent, requireNativeModule } from 'expo';
+import appConfig from './app.json';
 import App from './src/App';
+import { createApiClient } from './src/services/apiClient';
+import { startCrashReporting } from './src/services/crashReporting';
 import { deviceServices } from './src/services/deviceServices';
+import EmptyAdBanner from './src/services/EmptyAdBanner';
+import { createStoreBilling } from './src/services/storeBilling';
 
-const services = { ...deviceServices };
+startCrashReporting({
+  dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  release: `quarterturn@${appConfig.expo.version}`,
+});
+
+const services = {
+  ...deviceServices,
+  api: createApiClient(process.env.EXPO_PUBLIC_API_URL),
+  billing: createStoreBilling(requireNativeModule('StoreBilling')),
+  AdBanner: EmptyAdBanner,
+};
 
 registerRootComponent(() => <App services={services} />);

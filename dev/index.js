@@ -1,8 +1,32 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Alert } from 'react-native';
 import App from '../src/App';
 import { deviceServices } from '../src/services/deviceServices';
-import BlankAdBanner from './BlankAdBanner';
+import { createDevServices } from './devServices';
+import { CHECKOUT_OUTCOMES } from './fakeBilling';
 
-const services = { ...deviceServices, AdBanner: BlankAdBanner };
+// Android shows the first three buttons only; dismissing the alert cancels.
+const showCheckoutAlert = () =>
+  new Promise((resolve) => {
+    Alert.alert(
+      'Test checkout',
+      'Choose how this purchase ends.',
+      CHECKOUT_OUTCOMES.map(({ outcome, label }) => ({
+        text: label,
+        onPress: () => resolve(outcome),
+      })),
+      { cancelable: true, onDismiss: () => resolve('cancelled') },
+    );
+  });
+
+const services = {
+  ...deviceServices,
+  ...createDevServices({
+    hostname: new URL(`http://${Constants.expoConfig.hostUri}`).hostname,
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    chooseOutcome: showCheckoutAlert,
+  }),
+};
 
 registerRootComponent(() => <App services={services} />);

@@ -1,15 +1,24 @@
 import { registerRootComponent } from 'expo';
 import App from '../../src/App';
-import BlankAdBanner from '../BlankAdBanner';
+import { createDevServices } from '../devServices';
 import { browserFiles } from './browserFiles';
+import { browserTokenStore } from './browserTokenStore';
 import { fetchSolverTableBytes } from './fetchSolverTableBytes';
 import ScrollViewPager from './ScrollViewPager';
+import { showCheckoutDialog } from './showCheckoutDialog';
+
+const { hostname, searchParams } = new URL(location.href);
 
 const services = {
   Pager: ScrollViewPager,
   files: browserFiles,
   readSolverTableBytes: fetchSolverTableBytes,
-  AdBanner: BlankAdBanner,
+  tokenStore: browserTokenStore,
+  ...createDevServices({
+    hostname,
+    apiUrl: searchParams.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL,
+    chooseOutcome: showCheckoutDialog,
+  }),
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,6 +1,7 @@
 import PagerView from 'react-native-pager-view';
 import { files } from './files';
 import { readSolverTableBytes } from './solverTables';
+import { tokenStore } from './tokenStore';
 
 /** The services that need only the phone: no server, store or ad network. */
-export const deviceServices = { Pager: PagerView, files, readSolverTableBytes };
+export const deviceServices = { Pager: PagerView, files, readSolverTableBytes, tokenStore };

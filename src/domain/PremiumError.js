@@ -1,0 +1,11 @@
+/**
+ * An expected failure of billing, sign-in or verification. `code` is `offline`, a Billing code
+ * (`cancelled`, `pending`, `failed`), `checkoutUnavailable`, `noPurchase` or a 4xx code of the API.
+ */
+export class PremiumError extends Error {
+  constructor(code, options) {
+    super(`Premium operation failed with code ${code}`, options);
+    this.name = 'PremiumError';
+    this.code = code;
+  }
+}

@@ -1,0 +1,4 @@
+/** The production AdBanner. No ad network is integrated, so it renders nothing. */
+const EmptyAdBanner = () => null;
+
+export default EmptyAdBanner;
