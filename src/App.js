@@ -11,6 +11,7 @@ import AppNavigator from './AppNavigator';
 import ToastHost from './components/ToastHost';
 import { ImmersiveModeProvider } from './contexts/ImmersiveModeContext';
 import { ServicesContext } from './contexts/ServicesContext';
+import { StoreProvider } from './contexts/StoreContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { tw } from './utils/tw';
 
@@ -35,10 +36,12 @@ const App = ({ services, navigationRef }) => {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <ToastProvider>
-            <ImmersiveModeProvider>
-              <AppNavigator ref={navigationRef} />
-              <ToastHost />
-            </ImmersiveModeProvider>
+            <StoreProvider>
+              <ImmersiveModeProvider>
+                <AppNavigator ref={navigationRef} />
+                <ToastHost />
+              </ImmersiveModeProvider>
+            </StoreProvider>
           </ToastProvider>
         </ServicesContext>
       </SafeAreaProvider>
