@@ -1,0 +1,42 @@
+import { memo, useEffect, useRef } from 'react';
+import { FlatList } from 'react-native';
+import { tw } from '../../utils/tw';
+import AlgorithmRow from './AlgorithmRow';
+import NoResults from './NoResults';
+import ResultCount from './ResultCount';
+import { useAlgorithmResults } from './useAlgorithmResults';
+
+// Each row draws a diagram, so few are mounted: 1 screenful at first, then 2 on either side.
+const INITIAL_ROW_COUNT = 8;
+const WINDOW_SCREEN_COUNT = 5;
+
+const renderRow = ({ item }) => <AlgorithmRow algorithm={item} />;
+
+const AlgorithmList = ({ query, filterId, onClearFilter }) => {
+  const listRef = useRef(null);
+  const { results, unfilteredCount } = useAlgorithmResults(query, filterId);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filterId]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={results}
+      renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SCREEN_COUNT}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={tw`px-4 pb-2`}
+      ListHeaderComponent={results.length > 0 ? <ResultCount results={results} /> : null}
+      ListEmptyComponent={
+        <NoResults query={query} unfilteredCount={unfilteredCount} onClearFilter={onClearFilter} />
+      }
+    />
+  );
+};
+
+export default memo(AlgorithmList);
