@@ -1,8 +1,5 @@
 import ACHIEVEMENTS from '../content/achievements.json';
 
-export const getAchievementProgress = (progressById, achievementId) =>
-  progressById[achievementId] ?? { achievementId, value: 0, unlockedAt: null };
-
 /**
  * Raises each achievement's value to its metric, capped at its target, so an unlock is permanent.
  * Returns `progressById` itself when no value rises.
@@ -11,7 +8,7 @@ export const updateAchievementProgress = (progressById, metrics, timestamp) => {
   const updates = {};
   for (const { id, metric, target } of ACHIEVEMENTS) {
     const value = Math.min(metrics[metric], target);
-    if (value > getAchievementProgress(progressById, id).value) {
+    if (value > (progressById[id]?.value ?? 0)) {
       updates[id] = { achievementId: id, value, unlockedAt: value === target ? timestamp : null };
     }
   }

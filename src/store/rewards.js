@@ -2,6 +2,7 @@ import { updateAchievementProgress } from '../domain/achievements';
 import { getEffectiveTimeMs } from '../domain/solveTime';
 import { advanceStreak } from '../domain/streak';
 import { getLevel, LESSON_QUIZ_MAX_SCORE, LESSON_QUIZ_PASS_SCORE, XP_REWARDS } from '../domain/xp';
+import { selectCompletedLessonCount } from './selectors';
 import { canCompleteChallenge, isFirstChallengeSolve } from './slices/challenges';
 import { getLessonProgress, isSubstepCompleted } from './slices/lessons';
 
@@ -89,25 +90,17 @@ const incrementCounters = (counters, { increments = {} }) =>
     .reduce((result, name) => ({ ...result, [name]: result[name] + 1 }), counters);
 
 /** Returns the value of every `metric` in content/achievements.json. */
-const computeMetrics = ({
-  counters,
-  favorites,
-  finishedQuizCategories,
-  lessonProgress,
-  profile,
-}) => {
-  const lessons = Object.values(lessonProgress);
-  const perfectLessons = lessons.filter(({ quizBest }) => quizBest === LESSON_QUIZ_MAX_SCORE);
-  return {
-    ...counters,
-    completedLessonCount: lessons.filter(({ completedAt }) => completedAt !== null).length,
-    perfectLessonQuizCount: perfectLessons.length,
-    favoriteCount: favorites.length,
-    quizCategoryCount: finishedQuizCategories.length,
-    longestStreak: profile.longestStreak,
-    xp: profile.xp,
-  };
-};
+const computeMetrics = (state) => ({
+  ...state.counters,
+  completedLessonCount: selectCompletedLessonCount(state),
+  perfectLessonQuizCount: Object.values(state.lessonProgress).filter(
+    ({ quizBest }) => quizBest === LESSON_QUIZ_MAX_SCORE,
+  ).length,
+  favoriteCount: state.favorites.length,
+  quizCategoryCount: state.finishedQuizCategories.length,
+  longestStreak: state.profile.longestStreak,
+  xp: state.profile.xp,
+});
 
 /** Applies the XP, streak, counters and achievements that `action` earns to `state`. */
 export const applyRewards = (previousState, state, action) => {

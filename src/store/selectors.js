@@ -1,4 +1,5 @@
 import { createSelector, createStructuredSelector } from 'reselect';
+import { getUnlockedAchievements } from '../domain/achievements';
 import { isPremiumActive } from '../domain/entitlement';
 import { formatLocalDate } from '../domain/localDate';
 import { getCurrentStreak, isActiveOnDate } from '../domain/streak';
@@ -30,7 +31,13 @@ export const selectIsActiveToday = (state) => isActiveOnDate(state.profile, sele
 
 export const selectAchievementProgress = (state) => state.achievementProgress;
 
+export const selectUnlockedAchievementCount = (state) =>
+  getUnlockedAchievements(state.achievementProgress).length;
+
 export const selectLessonProgress = (state) => state.lessonProgress;
+
+export const selectCompletedLessonCount = (state) =>
+  Object.values(state.lessonProgress).filter(({ completedAt }) => completedAt !== null).length;
 
 export const selectDailyChallenges = (state) => state.dailyChallenges;
 

@@ -1,4 +1,6 @@
+import { FREE_STORED_SOLVE_COUNT } from '../../domain/freeTier';
 import { INITIAL_STATE } from '../initialState';
+import { countStoredSolves } from './solves';
 
 export const ACCOUNT_REDUCERS = {
   settingsChanged: ({ profile }, { settings }) => ({ profile: { ...profile, ...settings } }),
@@ -10,4 +12,9 @@ export const ACCOUNT_REDUCERS = {
   },
 
   dataReset: ({ entitlement }) => ({ ...INITIAL_STATE, entitlement }),
+
+  backupRestored: ({ entitlement }, { state }) => {
+    const hasRestoredLargeBackup = countStoredSolves(state.solves) > FREE_STORED_SOLVE_COUNT;
+    return { ...state, entitlement, timer: { ...state.timer, hasRestoredLargeBackup } };
+  },
 };

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import Card from '../../components/Card';
+import LevelSummary from '../../components/LevelSummary';
+import Screen from '../../components/Screen';
+import SettingsButton from '../../components/SettingsButton';
+import { useSelector } from '../../contexts/StoreContext';
+import { formatSolveTime } from '../../domain/solveTime';
+import { selectBestTimeMs } from '../../store/solveSelectors';
+import { tw } from '../../utils/tw';
+import ShortcutCard from './ShortcutCard';
+import StreakSummary from './StreakSummary';
+
+const HomeScreen = ({ navigation }) => {
+  const bestTimeMs = useSelector(selectBestTimeMs);
+
+  return (
+    <Screen title="Quarterturn" headerActions={<SettingsButton />}>
+      <Card style={tw`gap-3`}>
+        <LevelSummary />
+        <View style={tw`h-px bg-border`} />
+        <StreakSummary />
+      </Card>
+      <View style={tw`flex-row gap-3`}>
+        <ShortcutCard
+          icon="cube-scan"
+          color="info"
+          title="Solve my cube"
+          description="Enter its colours and follow the moves"
+          onPress={() => navigation.navigate('Solver')}
+        />
+        <ShortcutCard
+          icon="timer-outline"
+          color="success"
+          title="Time a solve"
+          description={
+            bestTimeMs === null
+              ? 'Set your first time to beat'
+              : `Your time to beat is ${formatSolveTime(bestTimeMs)}`
+          }
+          onPress={() => navigation.navigate('Timer')}
+        />
+      </View>
+    </Screen>
+  );
+};
+
+export default HomeScreen;
