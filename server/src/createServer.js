@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { ApiError } from './apiError.js';
 import { applyMigrations } from './applyMigrations.js';
+import { registerDeletionPage } from './auth/deletionPage.js';
 import { createMailer } from './auth/mailer.js';
 import { registerAuthRoutes } from './auth/routes.js';
 import { createSignInCodes } from './auth/signInCodes.js';
@@ -54,6 +55,7 @@ export const createServer = async ({ settings, verifiers, logStream }) => {
   });
 
   server.register(registerAuthRoutes, { database, signInCodes });
+  server.register(registerDeletionPage);
   server.register(registerEntitlementRoutes, { database, verifiers });
   server.get('/health', async () => {
     await database.query('SELECT 1');
