@@ -8,11 +8,13 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppNavigator from './AppNavigator';
+import ErrorBoundary from './components/ErrorBoundary';
 import ToastHost from './components/ToastHost';
 import { ImmersiveModeProvider } from './contexts/ImmersiveModeContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { StoreProvider } from './contexts/StoreContext';
 import { ToastProvider } from './contexts/ToastContext';
+import EntitlementRefresher from './features/premium/EntitlementRefresher';
 import { tw } from './utils/tw';
 
 const FONTS = {
@@ -34,16 +36,19 @@ const App = ({ services, navigationRef }) => {
     <GestureHandlerRootView style={tw`flex-1 bg-background`}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <ToastProvider>
-            <StoreProvider>
-              <ImmersiveModeProvider>
-                <AppNavigator ref={navigationRef} />
-                <ToastHost />
-              </ImmersiveModeProvider>
-            </StoreProvider>
-          </ToastProvider>
-        </ServicesContext>
+        <ErrorBoundary>
+          <ServicesContext value={services}>
+            <ToastProvider>
+              <StoreProvider>
+                <EntitlementRefresher />
+                <ImmersiveModeProvider>
+                  <AppNavigator ref={navigationRef} />
+                  <ToastHost />
+                </ImmersiveModeProvider>
+              </StoreProvider>
+            </ToastProvider>
+          </ServicesContext>
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,16 @@
 import { subDays } from 'date-fns/subDays';
+import { applyOwnership } from '../src/domain/entitlement';
 
 export const getTimestampDaysAgo = (dayCount) => subDays(new Date(), dayCount).toISOString();
 
 export const createPremiumAction = () => ({
   type: 'entitlementChanged',
-  entitlement: { premium: true, verifiedAt: new Date().toISOString(), orderRef: 'order-1' },
+  entitlement: applyOwnership(
+    {},
+    'account',
+    { premium: true, orderRef: 'order-1' },
+    new Date().toISOString(),
+  ),
 });
 
 export const createSolveAction = (timeMs, fields = {}) => ({

@@ -5,6 +5,7 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import BlankAdBanner from '../dev/BlankAdBanner';
 import App from '../src/App';
 import { deviceServices } from '../src/services/deviceServices';
+import { createPremiumServices } from './premiumServices';
 
 const SOLVER_TABLES_PATH = path.join(__dirname, '../assets/solver-tables.bin');
 
@@ -12,6 +13,7 @@ const createTestServices = () => ({
   ...deviceServices,
   readSolverTableBytes: async () => new Uint8Array(await readFile(SOLVER_TABLES_PATH)),
   files: { pickFile: jest.fn(), shareTextFile: jest.fn() },
+  ...createPremiumServices(),
   AdBanner: BlankAdBanner,
 });
 

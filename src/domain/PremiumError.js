@@ -9,3 +9,10 @@ export class PremiumError extends Error {
     this.code = code;
   }
 }
+
+/** A rejection handler that discards a PremiumError and rethrows any other error. */
+export const ignorePremiumError = (error) => {
+  if (!(error instanceof PremiumError)) {
+    throw error;
+  }
+};

@@ -1,7 +1,6 @@
+import { PREMIUM_PRODUCT_ID } from '../../server/src/premiumProduct';
 import { NO_PURCHASE } from '../domain/entitlement';
 import { PremiumError } from '../domain/PremiumError';
-
-const PRODUCT_ID = 'quarterturn_premium';
 
 const ERROR_CODE_BY_NATIVE_CODE = { ERR_CANCELLED: 'cancelled', ERR_NETWORK: 'offline' };
 
@@ -20,12 +19,12 @@ export const createStoreBilling = (nativeModule) => {
       : NO_PURCHASE;
   };
 
-  const getPurchases = () => nativeModule.getPurchases(PRODUCT_ID).catch(throwPremiumError);
+  const getPurchases = () => nativeModule.getPurchases(PREMIUM_PRODUCT_ID).catch(throwPremiumError);
 
   const getOwnership = async () => selectOwnership(await getPurchases());
 
   const getProduct = async () => {
-    const product = await nativeModule.getProduct(PRODUCT_ID).catch(throwPremiumError);
+    const product = await nativeModule.getProduct(PREMIUM_PRODUCT_ID).catch(throwPremiumError);
     if (!product) {
       throw new PremiumError('failed');
     }
@@ -35,7 +34,7 @@ export const createStoreBilling = (nativeModule) => {
 
   const runCheckout = async () => {
     try {
-      return [await nativeModule.purchase(PRODUCT_ID)];
+      return [await nativeModule.purchase(PREMIUM_PRODUCT_ID)];
     } catch (error) {
       return error.code === 'ERR_ALREADY_OWNED' ? getPurchases() : throwPremiumError(error);
     }

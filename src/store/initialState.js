@@ -25,6 +25,9 @@ export const INITIAL_STATE = {
     userId: null,
     verifiedAt: null,
     orderRef: null,
+    email: null,
+    grants: { store: null, account: null },
+    submittedOrderRef: null,
     hasHeldPremium: false,
   },
   // Lifetime totals: pruning and deletion never lower them.
