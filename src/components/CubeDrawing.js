@@ -2,19 +2,15 @@ import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useCubeTheme } from '../hooks/useCubeTheme';
 
-const PaintedPath = ({ color, pathData, strokeWidth }) =>
-  strokeWidth ? (
-    <Path
-      d={pathData}
-      fill="none"
-      stroke={color}
-      strokeWidth={strokeWidth}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  ) : (
-    <Path d={pathData} fill={color} />
-  );
+const PaintedPath = ({ color, pathData, strokeWidth }) => {
+  const strokeProps = strokeWidth && {
+    stroke: color,
+    strokeWidth,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+  return <Path d={pathData} fill={color} {...strokeProps} />;
+};
 
 // The paths of the layers that a move leaves in place do not change from frame to frame.
 const MemoizedPath = memo(PaintedPath);

@@ -1,16 +1,10 @@
 // A layer group is a box of adjacent layers that a move either turns together or leaves in place.
-import { FACELETS_PER_FACE, FACES, getCenterIndex } from '../facelets';
-import { FACELET_GEOMETRY } from '../geometry';
+import { FACELETS_PER_FACE } from '../facelets';
+import { FACE_FRAMES, FACELET_GEOMETRY } from '../geometry';
 import { FACE_CELLS } from './shapes';
-import { offsetVector, scaleVector } from './vectors';
+import { scaleVector } from './vectors';
 
 export const CUBE_HALF_WIDTH = 1.5;
-
-const FACE_FRAMES = FACES.map(getCenterIndex).map((centerIndex) => {
-  const { normal } = FACELET_GEOMETRY[centerIndex];
-  const getDirectionTo = (index) => offsetVector(FACELET_GEOMETRY[index].position, normal, -1);
-  return { normal, right: getDirectionTo(centerIndex + 1), down: getDirectionTo(centerIndex + 3) };
-});
 
 const createBoxSides = (axisIndex, firstLayer, lastLayer) => {
   const halfThickness = (lastLayer - firstLayer + 1) / 2;

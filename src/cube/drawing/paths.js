@@ -9,13 +9,18 @@ const PAINTS = ['body', 'interior', ...FACES, 'dimmed', 'letter', 'dimmedLetter'
 
 /** Returns SVG path data. Coordinates are integers, which Hermes formats faster than fractions. */
 export const traceShape = (shape, { center, right, down }) => {
+  // Hermes does not hoist these reads out of the loop, which runs for 800 points a frame.
+  const { 0: centerX, 1: centerY, 2: centerW } = center;
+  const { 0: rightX, 1: rightY, 2: rightW } = right;
+  const { 0: downX, 1: downY, 2: downW } = down;
+  const { round } = Math;
   let pathData = '';
   for (let index = 0; index < shape.length; index += 1) {
     const { prefix, u, v } = shape[index];
-    const w = center[2] + right[2] * u + down[2] * v;
-    const x = (center[0] + right[0] * u + down[0] * v) / w;
-    const y = (center[1] + right[1] * u + down[1] * v) / w;
-    pathData += prefix + Math.round(x) + ',' + Math.round(y);
+    const w = centerW + rightW * u + downW * v;
+    const x = (centerX + rightX * u + downX * v) / w;
+    const y = (centerY + rightY * u + downY * v) / w;
+    pathData += prefix + round(x) + ',' + round(y);
   }
   return `${pathData}Z`;
 };

@@ -82,5 +82,7 @@ export const projectCube = (facelets, camera, turn) => {
   const paths = getOrderedLayerGroups(rotation, viewpoint.eye).flatMap(({ sides, isTurning }) =>
     projectLayerGroup(facelets, sides, viewpoint, isTurning ? motion : NO_MOTION),
   );
-  return { viewBox: getViewBox(camera), paths: [createOutlinePath(paths), ...paths] };
+  // The outline already fills the body of the farthest group.
+  const frontPaths = paths[0].paint === 'body' ? paths.slice(1) : paths;
+  return { viewBox: getViewBox(camera), paths: [createOutlinePath(paths), ...frontPaths] };
 };
