@@ -2,6 +2,10 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
+// Like a real server, the sink rejects a domain that cannot exist (RFC 2606).
+const validateRecipient = ({ address }, session, callback) =>
+  callback(address.endsWith('.invalid') ? new Error('Unknown recipient domain') : null);
+
 /** Starts an SMTP server on loopback that delivers nothing and keeps each message in `messages`. */
 export const startMailSink = async ({ onMessage } = {}) => {
   const messages = [];
@@ -17,6 +21,7 @@ export const startMailSink = async ({ onMessage } = {}) => {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: validateRecipient,
     onData: (stream, session, callback) => storeMessage(stream, session).then(callback, callback),
   });
   smtpServer.on('error', ({ message }) => console.error(`Mail sink: ${message}`));

@@ -28,18 +28,22 @@ export const createDatabase = (databaseUrl, logger) => {
   const runTransaction = async (runStatements) => {
     const client = await pool.connect().catch(throwDatabaseError);
     const query = createQueryFunction(client);
-    let isCommitted = false;
+    let rollbackError;
     client.on('error', logConnectionError);
     try {
       await query('BEGIN');
       const result = await runStatements({ query });
       await query('COMMIT');
-      isCommitted = true;
       return result;
+    } catch (error) {
+      await query('ROLLBACK').catch((cause) => {
+        rollbackError = cause;
+      });
+      throw error;
     } finally {
       client.off('error', logConnectionError);
-      // release(true) closes the connection, which rolls the transaction back.
-      client.release(!isCommitted);
+      // Given an error, release() closes the connection instead of reusing it.
+      client.release(rollbackError);
     }
   };
 
