@@ -1,4 +1,5 @@
 import { updateAchievementProgress } from '../domain/achievements';
+import { isPlausibleSolve } from '../domain/plausibleSolve';
 import { getEffectiveTimeMs } from '../domain/solveTime';
 import { advanceStreak } from '../domain/streak';
 import { getLevel, LESSON_QUIZ_MAX_SCORE, LESSON_QUIZ_PASS_SCORE, XP_REWARDS } from '../domain/xp';
@@ -6,14 +7,11 @@ import { selectCompletedLessonCount } from './selectors';
 import { canCompleteChallenge, isFirstChallengeSolve } from './slices/challenges';
 import { getLessonProgress, isSubstepCompleted } from './slices/lessons';
 
-// An unlock is permanent, so an accidental stop must not earn a speed achievement.
-const MIN_PLAUSIBLE_SOLVE_MS = 3000;
-
 const NO_REWARD = {};
 
 const getSolveReward = (solve) => {
-  const isUnder = (limitMs) =>
-    solve.timeMs >= MIN_PLAUSIBLE_SOLVE_MS && getEffectiveTimeMs(solve) < limitMs;
+  // An unlock is permanent, so an accidental stop must not earn a speed achievement.
+  const isUnder = (limitMs) => isPlausibleSolve(solve) && getEffectiveTimeMs(solve) < limitMs;
   return {
     xp: XP_REWARDS.timedSolve,
     isActivity: true,

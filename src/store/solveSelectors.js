@@ -6,13 +6,15 @@ import { selectIsPremium } from './selectors';
 import { countStoredSolves, locateSolve } from './slices/solves';
 import { getTimerSession } from './slices/timerSessions';
 
+export { selectIsPruningEnabled } from './slices/solves';
+
 const RECENT_SOLVE_COUNT = 100;
 
 const selectTimer = (state) => state.timer;
 
 const selectChunksBySession = (state) => state.solves;
 
-const selectActiveChunks = (state) => state.solves[state.timer.activeSessionId];
+export const selectActiveChunks = (state) => state.solves[state.timer.activeSessionId];
 
 export const selectActiveSession = ({ timer }) => getTimerSession(timer, timer.activeSessionId);
 

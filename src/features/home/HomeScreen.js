@@ -3,12 +3,12 @@ import Card from '../../components/Card';
 import LevelSummary from '../../components/LevelSummary';
 import Screen from '../../components/Screen';
 import SettingsButton from '../../components/SettingsButton';
+import StreakSummary from '../../components/StreakSummary';
 import { useSelector } from '../../contexts/StoreContext';
 import { formatSolveTime } from '../../domain/solveTime';
 import { selectBestTimeMs } from '../../store/solveSelectors';
 import { tw } from '../../utils/tw';
 import ShortcutCard from './ShortcutCard';
-import StreakSummary from './StreakSummary';
 
 const HomeScreen = ({ navigation }) => {
   const bestTimeMs = useSelector(selectBestTimeMs);
@@ -25,7 +25,7 @@ const HomeScreen = ({ navigation }) => {
           icon="cube-scan"
           color="info"
           title="Solve my cube"
-          description="Enter its colours and follow the moves"
+          description="Enter its colours, follow the moves"
           onPress={() => navigation.navigate('Solver')}
         />
         <ShortcutCard

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import BottomSheet from '../../components/BottomSheet';
 import Notice from '../../components/Notice';
 import { useServices } from '../../contexts/ServicesContext';
 import { BackupError, readBackupFile } from '../../store/persistence/backup';
@@ -13,7 +14,6 @@ const RestoreRow = () => {
   const [errorMessage, setErrorMessage] = useState(null);
 
   const chooseBackup = async () => {
-    setErrorMessage(null);
     try {
       const file = await files.pickFile();
       if (file) setBackup(await readBackupFile(file));
@@ -31,7 +31,9 @@ const RestoreRow = () => {
         runTask={chooseBackup}
       />
       {errorMessage && (
-        <Notice isAlert tone="danger" title="Nothing was changed" message={errorMessage} />
+        <BottomSheet title="Couldn’t restore" onClose={() => setErrorMessage(null)}>
+          <Notice isAlert tone="danger" title="Nothing was changed" message={errorMessage} />
+        </BottomSheet>
       )}
       {backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
     </>

@@ -21,7 +21,12 @@ const SettingSwitch = ({ settingName, ...rowProps }) => {
   return (
     <ListRow role="switch" aria-checked={isOn} onPress={toggleSetting} {...rowProps}>
       <View aria-hidden style={{ pointerEvents: 'none' }}>
-        <Switch value={isOn} trackColor={TRACK_COLORS} thumbColor={COLORS.foreground} />
+        <Switch
+          value={isOn}
+          trackColor={TRACK_COLORS}
+          thumbColor={COLORS.foreground}
+          activeThumbColor={COLORS.foreground}
+        />
       </View>
     </ListRow>
   );

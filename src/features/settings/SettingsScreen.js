@@ -1,20 +1,24 @@
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import BackupRow from './BackupRow';
+import PremiumSection from './PremiumSection';
 import ResetRow from './ResetRow';
 import RestoreRow from './RestoreRow';
 import SettingSwitch from './SettingSwitch';
 import SpeedSetting from './SpeedSetting';
+import ThemeSection from './ThemeSection';
 
 const SettingsScreen = () => (
   <Screen title="Settings">
+    <PremiumSection />
+    <ThemeSection />
     <Section title="General">
       <SpeedSetting />
       <SettingSwitch
         settingName="haptics"
         icon="vibrate"
         title="Haptics"
-        description="Gentle taps for the timer, answers and badges"
+        description="Gentle taps as you play"
       />
     </Section>
     <Section title="Timer">
@@ -22,13 +26,13 @@ const SettingsScreen = () => (
         settingName="inspection"
         icon="eye-outline"
         title="Inspection"
-        description="A 15-second countdown before each solve"
+        description="15-second countdown first"
       />
       <SettingSwitch
         settingName="randomStateScrambles"
         icon="shuffle-variant"
         title="Random-state scrambles"
-        description="Every position is equally likely, as in competitions"
+        description="As used in competitions"
       />
     </Section>
     <Section title="Your data">

@@ -18,7 +18,7 @@ const SpeedSetting = () => {
         <View style={tw`flex-1`}>
           <AppText variant="label">Animation speed</AppText>
           <AppText variant="caption" color="muted">
-            The starting speed of every 3D cube
+            Default for every 3D cube
           </AppText>
         </View>
       </View>

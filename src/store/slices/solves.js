@@ -43,10 +43,11 @@ const replaceSolve = (solves, location, replacements) => ({
   [location.sessionId]: replaceItem(solves[location.sessionId], location, replacements),
 });
 
-const isAtPruningLimit = ({ entitlement, solves, timer }) =>
-  !entitlement.hasHeldPremium &&
-  !timer.hasRestoredLargeBackup &&
-  countStoredSolves(solves) >= FREE_STORED_SOLVE_COUNT;
+export const selectIsPruningEnabled = ({ entitlement, timer }) =>
+  !entitlement.hasHeldPremium && !timer.hasRestoredLargeBackup;
+
+const isAtPruningLimit = (state) =>
+  selectIsPruningEnabled(state) && countStoredSolves(state.solves) >= FREE_STORED_SOLVE_COUNT;
 
 const pruneOldestSolve = ({ solves, timer }) => {
   const location = locateOldestSolve(solves);
@@ -89,7 +90,10 @@ export const SOLVE_REDUCERS = {
 
   solveDeleted: (state, { solveId }) => {
     const location = locateSolve(state, solveId);
-    return location ? { solves: replaceSolve(state.solves, location, []) } : {};
+    if (location) return { solves: replaceSolve(state.solves, location, []) };
+
+    const drillPosition = findNewestItem(state.drillSolves, ({ id }) => id === solveId);
+    return drillPosition ? { drillSolves: replaceItem(state.drillSolves, drillPosition, []) } : {};
   },
 
   solveRestored: (state, { solve, sessionId = state.timer.activeSessionId }) => {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import { useSelector } from '../../contexts/StoreContext';
-import { selectCurrentStreak, selectIsActiveToday } from '../../store/selectors';
-import { tw } from '../../utils/tw';
+import AppText from './AppText';
+import Icon from './Icon';
+import { useSelector } from '../contexts/StoreContext';
+import { selectCurrentStreak, selectIsActiveToday } from '../store/selectors';
+import { tw } from '../utils/tw';
 
 const getStreakAdvice = (streak, isActiveToday) => {
   if (isActiveToday) return 'Today counts. See you tomorrow.';
