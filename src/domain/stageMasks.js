@@ -1,4 +1,4 @@
-import { dimFacelets } from '../cube/pieces';
+import { dimFacelets, findPiece } from '../cube/pieces';
 import { WHITE, YELLOW } from './stageGoals';
 
 const isCenter = ({ pieceColors }) => pieceColors.length === 1;
@@ -22,3 +22,12 @@ export const STAGE_MASKS = {
 
 /** Dims the facelets that the goal of stageId does not constrain. */
 export const dimForStage = (facelets, stageId) => dimFacelets(facelets, STAGE_MASKS[stageId]);
+
+/** Dims everything but the centers and `pieces`, each given by its colors (such as `'UFR'`). */
+export const dimForPieces = (facelets, pieces) => {
+  const pieceFaceletIndexes = pieces.flatMap((colors) => findPiece(facelets, colors));
+  return dimFacelets(
+    facelets,
+    (facelet) => isCenter(facelet) || pieceFaceletIndexes.includes(facelet.faceletIndex),
+  );
+};
