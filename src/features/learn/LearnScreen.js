@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import ProgressBar from '../../components/ProgressBar';
+import Screen from '../../components/Screen';
+import { useSelector } from '../../contexts/StoreContext';
+import { findNextLesson } from '../../domain/lessonProgress';
+import { LESSONS } from '../../domain/lessons';
+import { selectCompletedLessonCount, selectLessonProgress } from '../../store/selectors';
+import { tw } from '../../utils/tw';
+import LessonCard from './LessonCard';
+
+const LearnScreen = ({ navigation }) => {
+  const lessonProgress = useSelector(selectLessonProgress);
+  const completedCount = useSelector(selectCompletedLessonCount);
+  const nextLesson = findNextLesson(lessonProgress);
+
+  return (
+    <Screen title="Learn">
+      <View style={tw`mb-1 gap-2`}>
+        <AppText color="muted">
+          {completedCount} of {LESSONS.length} lessons complete
+        </AppText>
+        <ProgressBar
+          label="Lessons complete"
+          fraction={completedCount / LESSONS.length}
+          color="success"
+        />
+      </View>
+      {LESSONS.map((lesson) => (
+        <LessonCard
+          key={lesson.id}
+          lesson={lesson}
+          progress={lessonProgress[lesson.id]}
+          isNext={lesson === nextLesson}
+          onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+        />
+      ))}
+    </Screen>
+  );
+};
+
+export default LearnScreen;
