@@ -46,5 +46,5 @@ export const useTurnProgress = (turn) => {
   }, [turnId]);
 
   if (isMotionReduced) return 1;
-  return frame?.turnId === turnId ? frame.progress : 0;
+  return frame && frame.turnId === turnId ? frame.progress : 0;
 };
