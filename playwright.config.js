@@ -15,6 +15,7 @@ const exportedPreview = {
 
 module.exports = defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.mjs',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -14,8 +14,9 @@ export const createStoreBilling = (nativeModule) => {
 
   const selectOwnership = (purchases) => {
     const paid = purchases.find(({ state }) => state === 'purchased');
+    // Play gives a promo-code purchase no order id; its purchase token identifies it.
     return paid
-      ? { premium: true, orderRef: paid.orderRef, store, receipt: paid.receipt }
+      ? { premium: true, orderRef: paid.orderRef ?? paid.receipt, store, receipt: paid.receipt }
       : NO_PURCHASE;
   };
 
