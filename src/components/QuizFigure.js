@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import { YELLOW_TOP_FACELETS, applyNotation } from '../cube/facelets';
 import { parseSequence } from '../cube/notation';
+import { getAlgorithm, getCaseFacelets } from '../domain/algorithms';
 import { dimForStage } from '../domain/stageMasks';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { describeHold } from '../utils/cubeDescriptions';
 import { describeDiagram } from '../utils/diagramDescriptions';
 import { tw } from '../utils/tw';
+import AlgorithmDiagram from './AlgorithmDiagram';
 import AppText from './AppText';
 import CubeDiagram from './CubeDiagram';
 import CubePlayer from './CubePlayer';
@@ -42,9 +44,29 @@ const DiagramFigure = ({ setup, view, stageId = 'solved' }) => {
   );
 };
 
-const COMPONENT_BY_VIEW = { player: PlayerFigure, corner: DiagramFigure, top: DiagramFigure };
+const AlgorithmFigure = ({ algorithmId }) => {
+  const size = useDiagramSize();
+  const algorithm = getAlgorithm(algorithmId);
+  const label = describeDiagram(getCaseFacelets(algorithm), 'top');
 
-/** `figure.setup` is notation applied to a yellow-top cube; `figure.stageId` picks the dimming. */
+  return (
+    <View style={tw`items-center`}>
+      <AlgorithmDiagram algorithm={algorithm} size={size} label={label} />
+    </View>
+  );
+};
+
+const COMPONENT_BY_VIEW = {
+  algorithm: AlgorithmFigure,
+  player: PlayerFigure,
+  corner: DiagramFigure,
+  top: DiagramFigure,
+};
+
+/**
+ * `figure.setup` is notation applied to a yellow-top cube, and `figure.stageId` picks the dimming.
+ * The `algorithm` view draws the OLL or PLL case of `figure.algorithmId` instead.
+ */
 const QuizFigure = ({ figure }) => {
   const Figure = COMPONENT_BY_VIEW[figure.view];
   return <Figure {...figure} />;

@@ -4,6 +4,7 @@ import { useIsCompact } from '../hooks/useIsCompact';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
 import Badge from './Badge';
+import ProgressRing from './ProgressRing';
 import UnlockedBadges from './UnlockedBadges';
 
 /** The score, the XP gained and the new badges. The parent supplies margins and buttons. */
@@ -16,9 +17,15 @@ const QuizResult = ({ title, message, correctCount, questionCount, xpGained, ach
     <View style={tw`grow justify-center gap-3`}>
       <View style={tw.style('items-center gap-2', !isCompact && 'py-4')}>
         <View accessible aria-label={scoreLabel}>
-          <AppText variant="display">
-            {correctCount}/{questionCount}
-          </AppText>
+          <ProgressRing
+            fraction={correctCount / questionCount}
+            size={isCompact ? 112 : 168}
+            color="success"
+          >
+            <AppText variant={isCompact ? 'title' : 'display'} maxFontSizeMultiplier={1}>
+              {correctCount}/{questionCount}
+            </AppText>
+          </ProgressRing>
         </View>
         <AppText role="heading" variant="title" style={tw`text-center`}>
           {title}

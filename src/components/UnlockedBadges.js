@@ -9,7 +9,12 @@ const UnlockedBadges = ({ achievements }) =>
   achievements.length > 0 && (
     <Section title={achievements.length === 1 ? 'Badge unlocked' : 'Badges unlocked'}>
       {achievements.map(({ id, icon, name, description }) => (
-        <Card key={id} accessible style={tw`flex-row items-center gap-3`}>
+        <Card
+          key={id}
+          accessible
+          aria-label={`${name}. ${description}`}
+          style={tw`flex-row items-center gap-3`}
+        >
           <IconTile icon={icon} />
           <View style={tw`flex-1`}>
             <AppText variant="heading">{name}</AppText>

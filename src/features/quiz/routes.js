@@ -1,1 +1,7 @@
-export const QUIZ_ROUTES = [];
+import QuizScreen from './QuizScreen';
+import QuizSessionScreen from './QuizSessionScreen';
+
+export const QUIZ_ROUTES = [
+  { name: 'Quiz', component: QuizScreen, tab: { label: 'Quiz', icon: 'help-circle' } },
+  { name: 'QuizSession', component: QuizSessionScreen },
+];
