@@ -1,1 +1,7 @@
-export const CHALLENGE_ROUTES = [];
+import ChallengeArchiveScreen from './ChallengeArchiveScreen';
+import ChallengeScreen from './ChallengeScreen';
+
+export const CHALLENGE_ROUTES = [
+  { name: 'Challenge', component: ChallengeScreen },
+  { name: 'ChallengeArchive', component: ChallengeArchiveScreen },
+];
