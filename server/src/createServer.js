@@ -8,7 +8,8 @@ import { registerAuthRoutes } from './auth/routes.js';
 import { createSignInCodes } from './auth/signInCodes.js';
 import { createDatabase } from './database.js';
 import { registerEntitlementRoutes } from './entitlement/routes.js';
-import { sendErrorResponse, serializeError } from './errorHandling.js';
+import { sendErrorResponse } from './errorHandling.js';
+import { createLoggingOptions } from './logging.js';
 
 // The largest body is an Apple notification, which nests certificate chains.
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -27,7 +28,7 @@ export const createServer = async ({ settings, verifiers, logStream }) => {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
-    logger: { level: settings.LOG_LEVEL, stream: logStream, serializers: { err: serializeError } },
+    ...createLoggingOptions(settings.LOG_LEVEL, logStream),
   });
   await applyMigrations(settings.DATABASE_URL, server.log);
 

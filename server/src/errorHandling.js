@@ -16,12 +16,3 @@ export const sendErrorResponse = (error, request, reply) => {
   else request.log.info({ code, cause: apiError.cause?.message }, message);
   return reply.code(statusCode).send({ code, message });
 };
-
-/** Logs listed properties only: the others can hold row values, receipts or connection settings. */
-export const serializeError = ({ name, code, message, stack, cause }) => ({
-  type: name,
-  code,
-  message,
-  stack,
-  cause: cause instanceof Error ? serializeError(cause) : undefined,
-});

@@ -4,6 +4,10 @@ import { ApiError } from '../apiError.js';
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_DAYS = 365;
 
+/** Selects the unexpired session whose token hash is $1. */
+export const SESSION_SQL =
+  'SELECT user_id FROM sessions WHERE token_hash = $1 AND expires_at > now()';
+
 const hashToken = (token) => createHash('sha256').update(token).digest();
 
 const getBearerToken = (request) => {
@@ -24,15 +28,16 @@ export const createSession = async (database, userId) => {
   return token;
 };
 
-/** Returns the id of the user whose token `request` carries, or throws `unauthorized`. */
-export const authenticateRequest = async (database, request) => {
-  const { rows } = await database.query(
-    'SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1 AND expires_at > now()',
-    [hashToken(getBearerToken(request))],
-  );
+/** Returns the row of a `statement` built on SESSION_SQL, or throws `unauthorized`. */
+export const querySession = async (database, request, statement) => {
+  const { rows } = await database.query(statement, [hashToken(getBearerToken(request))]);
   if (rows.length === 0) throw new ApiError('unauthorized', 'The token is unknown or expired.');
-  return rows[0].userId;
+  return rows[0];
 };
+
+/** Returns the id of the user whose token `request` carries. */
+export const authenticateRequest = async (database, request) =>
+  (await querySession(database, request, SESSION_SQL)).user_id;
 
 export const deleteSession = (database, request) =>
   database.query('DELETE FROM sessions WHERE token_hash = $1', [

@@ -1,12 +1,20 @@
-/** A user is premium while holding a purchase that is not refunded; the newest gives `orderRef`. */
-export const getEntitlement = async (database, userId) => {
-  const { rows } = await database.query(
-    `SELECT order_ref AS "orderRef" FROM purchases LEFT JOIN refunds USING (store, purchase_id)
-     WHERE user_id = $1 AND (refunds.purchase_id IS NULL OR is_reversed)
-     ORDER BY created_at DESC LIMIT 1`,
-    [userId],
-  );
-  return { premium: rows.length > 0, orderRef: rows[0]?.orderRef ?? null };
+import { querySession, SESSION_SQL } from '../auth/sessions.js';
+
+// Every app foreground runs this, so it is one round trip and a named (prepared) statement.
+const ENTITLEMENT_STATEMENT = {
+  name: 'select_entitlement',
+  text: `SELECT (
+           SELECT order_ref FROM purchases LEFT JOIN refunds USING (store, purchase_id)
+           WHERE user_id = session.user_id AND (refunds.purchase_id IS NULL OR is_reversed)
+           ORDER BY created_at DESC LIMIT 1
+         ) AS "orderRef"
+         FROM (${SESSION_SQL}) AS session`,
+};
+
+/** The user of `request` is premium while holding a purchase that is not refunded. */
+export const getEntitlement = async (database, request) => {
+  const { orderRef } = await querySession(database, request, ENTITLEMENT_STATEMENT);
+  return { premium: orderRef !== null, orderRef };
 };
 
 /** Assigns the purchase to `userId`, which removes it from any other user. */

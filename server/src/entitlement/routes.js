@@ -19,9 +19,7 @@ export const registerEntitlementRoutes = async (server, { database, verifiers })
     return verifiers[store];
   };
 
-  server.get('/entitlement', async (request) =>
-    getEntitlement(database, await authenticateRequest(database, request)),
-  );
+  server.get('/entitlement', (request) => getEntitlement(database, request));
 
   server.post('/entitlement/verify', { onRequest: server.rateLimit() }, async (request) => {
     const userId = await authenticateRequest(database, request);
@@ -32,7 +30,7 @@ export const registerEntitlementRoutes = async (server, { database, verifiers })
       throw new ApiError('purchaseRevoked', 'The store refunded or revoked this purchase.');
     }
     await assignPurchase(database, userId, { ...purchase, store, receipt });
-    return getEntitlement(database, userId);
+    return getEntitlement(database, request);
   });
 
   server.post('/notifications/apple', async (request, reply) => {
