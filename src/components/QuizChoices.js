@@ -1,12 +1,14 @@
-import { View } from 'react-native';
-import { getSpokenText } from '../utils/inlineNotation';
+import { View, useWindowDimensions } from 'react-native';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { getPlainText, getSpokenText } from '../utils/inlineNotation';
 import { tw } from '../utils/tw';
 import Card from './Card';
 import Icon from './Icon';
 import NotationText from './NotationText';
 
-// The longest choice that fits half of a 320-point screen beside its icon.
-const MAX_TWO_COLUMN_LENGTH = 11;
+const MONO_CHARACTER_WIDTH = 9;
+// The margins, padding and icon of a choice in one of two columns.
+const COLUMN_INSET_WIDTH = 72;
 
 const APPEARANCE_BY_STATE = {
   open: { textColor: 'foreground' },
@@ -21,6 +23,11 @@ const getChoiceState = (choiceIndex, question, answer) => {
   return choiceIndex === answer.choiceIndex ? 'incorrect' : 'unselected';
 };
 
+const canFitTwoColumns = (choices, { width, fontScale }) => {
+  const maxLength = (width / 2 - COLUMN_INSET_WIDTH) / (MONO_CHARACTER_WIDTH * fontScale);
+  return choices.every((choice) => getPlainText(choice).length <= maxLength);
+};
+
 const QuizChoice = ({ text, state, onPress, style }) => {
   const { tone, icon, textColor, labelPrefix = '' } = APPEARANCE_BY_STATE[state];
 
@@ -29,7 +36,7 @@ const QuizChoice = ({ text, state, onPress, style }) => {
       aria-label={labelPrefix + getSpokenText(text)}
       onPress={onPress}
       style={[
-        tw`min-h-12 flex-row items-center gap-1.5 px-3 py-2.5`,
+        tw`flex-row items-center gap-1.5 px-3 py-2.5`,
         tone && tw`border-${tone} bg-${tone}/10`,
         style,
       ]}
@@ -42,8 +49,9 @@ const QuizChoice = ({ text, state, onPress, style }) => {
 
 /** Under a figure, short choices use two columns, so that both fit a small screen. */
 const QuizChoices = ({ question, answer, onAnswer }) => {
-  const hasTwoColumns =
-    question.figure && question.choices.every((choice) => choice.length <= MAX_TWO_COLUMN_LENGTH);
+  const isCompact = useIsCompact();
+  const dimensions = useWindowDimensions();
+  const hasTwoColumns = question.figure && canFitTwoColumns(question.choices, dimensions);
 
   return (
     <View style={tw.style('flex-row flex-wrap gap-2', answer && 'pointer-events-none')}>
@@ -53,7 +61,7 @@ const QuizChoices = ({ question, answer, onAnswer }) => {
           text={choice}
           state={getChoiceState(choiceIndex, question, answer)}
           onPress={() => onAnswer(choiceIndex)}
-          style={hasTwoColumns ? tw`w-2/5 grow` : tw`w-full`}
+          style={tw.style(hasTwoColumns ? 'w-2/5 grow' : 'w-full', !isCompact && 'min-h-14')}
         />
       ))}
     </View>

@@ -30,7 +30,7 @@ const QuizQuestion = ({ question, answer, onAnswer }) => {
     <ScrollView
       ref={scrollViewRef}
       onContentSizeChange={scrollToFeedback}
-      contentContainerStyle={tw.style('px-4 pb-1', isCompact ? 'gap-2 pt-1' : 'gap-3 pt-3')}
+      contentContainerStyle={tw.style('px-4 pb-1', isCompact ? 'gap-2 pt-1' : 'gap-4 pt-3')}
     >
       <NotationText
         role="heading"

@@ -27,7 +27,7 @@ const QuizResult = ({ title, message, correctCount, questionCount, xpGained, ach
             </AppText>
           </ProgressRing>
         </View>
-        <AppText role="heading" variant="title" style={tw`text-center`}>
+        <AppText role="heading" variant="title" style={tw`mt-2 text-center`}>
           {title}
         </AppText>
         <AppText color="muted" style={tw`text-center`}>

@@ -7,6 +7,8 @@ export const splitInlineNotation = (text) =>
     .split(NOTATION_DELIMITER)
     .map((segment, index) => ({ text: segment, isNotation: index % 2 === 1 }));
 
+export const getPlainText = (text) => text.split(NOTATION_DELIMITER).join('');
+
 // Names the symbols without explaining them, since a question may ask for their meaning.
 const spellNotation = (notation) =>
   notation

@@ -23,16 +23,13 @@ const QuizCategoryTile = ({ summary, onPress, style }) => {
       <View style={tw`mb-2 flex-row justify-between`}>
         <IconTile icon={icon} color={color} />
         <View style={tw`flex-1 items-end`}>
-          <AppText
-            variant="heading"
-            color={isPlayed ? 'foreground' : 'muted'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {accuracyText}
-          </AppText>
+          {isPlayed && (
+            <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+              {accuracyText}
+            </AppText>
+          )}
           <AppText variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
-            correct
+            {isPlayed ? 'correct' : 'New'}
           </AppText>
         </View>
       </View>

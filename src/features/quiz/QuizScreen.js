@@ -36,11 +36,11 @@ const QuizScreen = ({ navigation }) => {
   const summaries = useSelector(selectCategorySummaries);
 
   return (
-    <Screen
-      title="Quiz"
-      subtitle={`${SESSION_QUESTION_COUNT} questions, ${XP_REWARDS.correctAnswer} XP per right answer`}
-    >
-      <View style={tw`mt-1 flex-row flex-wrap gap-3`}>
+    <Screen title="Quiz">
+      <AppText color="muted">
+        {SESSION_QUESTION_COUNT} questions a round, {XP_REWARDS.correctAnswer} XP per right answer.
+      </AppText>
+      <View style={tw`flex-row flex-wrap gap-3`}>
         {summaries.map((summary) => (
           <QuizCategoryTile
             key={summary.category}
