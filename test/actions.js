@@ -27,3 +27,19 @@ export const createStreakActions = (dayCount) =>
   Array.from({ length: dayCount }, (_, index) =>
     createSolveAction(150_000, { timestamp: getTimestampDaysAgo(dayCount - index) }),
   );
+
+export const createSolveActions = (solveCount, timeMs = 20_000) =>
+  Array.from({ length: solveCount }, () => createSolveAction(timeMs));
+
+/** Imports `solveCount` solves of 20 s, dated before any action that has a default timestamp. */
+export const createImportAction = (solveCount, sessionId = 'main') => {
+  const solves = Array.from({ length: solveCount }, (_, index) => ({
+    id: `${sessionId}-${index}`,
+    timeMs: 20_000,
+    penalty: 'none',
+    scramble: "R U R' U'",
+    createdAt: new Date(Date.UTC(2020, 0, 1, 0, index)).toISOString(),
+    source: 'timer',
+  }));
+  return { type: 'solvesImported', sessions: [{ id: sessionId, name: 'Imported', solves }] };
+};

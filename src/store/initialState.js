@@ -49,7 +49,7 @@ export const INITIAL_STATE = {
   timer: {
     sessions: [createTimerSession(DEFAULT_SESSION_ID, 'Main')],
     activeSessionId: DEFAULT_SESSION_ID,
-    hasRestoredLargeBackup: false,
+    isPruningDisabled: false,
   },
   favorites: [],
   finishedQuizCategories: [],

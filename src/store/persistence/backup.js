@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CHUNK_LENGTH } from '../chunkedList';
 import { migrateRecord, STORAGE_VERSION } from './migrations';
 import { describeRecords } from './recordLabels';
 import {
@@ -12,6 +13,8 @@ import { ITEM_SCHEMAS, SLICE_SCHEMAS } from './schemas';
 
 const BACKUP_FORMAT = 'quarterturn-backup';
 const MAX_BACKUP_MB = 100;
+// Undo can lengthen a chunk a little; a far longer one would not fit in a row on Android.
+const MAX_CHUNK_LENGTH = 10 * CHUNK_LENGTH;
 const NOT_A_BACKUP_MESSAGE =
   'This file is not a Quarterturn backup. To bring in times from a timer’s export, use Import in History.';
 
@@ -61,7 +64,7 @@ const parseEnvelope = (json) => {
 
 const parseRecord = (name, value) => {
   const schema = isChunkName(name)
-    ? z.array(ITEM_SCHEMAS[getSliceName(name)])
+    ? z.array(ITEM_SCHEMAS[getSliceName(name)]).max(MAX_CHUNK_LENGTH)
     : SLICE_SCHEMAS[name];
   const { success, data } = schema.safeParse(value);
   if (success) return data;

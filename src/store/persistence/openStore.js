@@ -1,4 +1,5 @@
 import { createStore } from '../createStore';
+import { protectLargeHistory } from '../slices/solves';
 import { createAutosave } from './createAutosave';
 import { readStorage } from './readStorage';
 
@@ -9,7 +10,9 @@ import { readStorage } from './readStorage';
  */
 export const openStore = async ({ storage, onWriteError, ...storeOptions }) => {
   const { state, failures, inventory } = await readStorage(storage);
-  const store = createStore({ ...storeOptions, initialState: state });
+  // An unreadable record may be the one that had disabled pruning.
+  const initialState = failures.length > 0 ? protectLargeHistory(state) : state;
+  const store = createStore({ ...storeOptions, initialState });
   const { getState } = store;
   const saveChanges = createAutosave({ storage, inventory, getState, onError: onWriteError });
   store.subscribe(saveChanges);

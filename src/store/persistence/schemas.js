@@ -11,9 +11,33 @@ const timer = z
       z.object({ id: z.string().min(1), name: z.string(), prunedBestMs: count.nullable() }),
     ),
     activeSessionId: z.string(),
-    hasRestoredLargeBackup: z.boolean(),
+    isPruningDisabled: z.boolean(),
   })
   .refine(({ sessions, activeSessionId }) => sessions.some(({ id }) => id === activeSessionId));
+
+const grant = z.object({ orderRef: z.string().nullish(), verifiedAt: timestamp });
+
+const PAYLOAD_FIELDS_BY_TYPE = {
+  timed_solve: { scramble: z.string(), targetMs: z.number().positive() },
+  quiz: { questionIds: z.array(z.string()) },
+  identify: {
+    cases: z.array(z.object({ algorithmId: z.string(), distractorIds: z.array(z.string()) })),
+  },
+};
+
+const challenge = z.discriminatedUnion(
+  'type',
+  Object.entries(PAYLOAD_FIELDS_BY_TYPE).map(([type, payloadFields]) =>
+    z.object({
+      date: z.iso.date(),
+      type: z.literal(type),
+      payload: z.object(payloadFields),
+      attemptCount: count,
+      isGoalMet: z.boolean(),
+      completedAt: timestamp.nullable(),
+    }),
+  ),
+);
 
 /** The slices that are stored whole. */
 export const SLICE_SCHEMAS = {
@@ -29,7 +53,16 @@ export const SLICE_SCHEMAS = {
     speed: z.number().positive(),
     randomStateScrambles: z.boolean(),
   }),
-  entitlement: z.object({ premium: z.boolean(), hasHeldPremium: z.boolean() }),
+  entitlement: z.object({
+    premium: z.boolean(),
+    verifiedAt: timestamp.nullable(),
+    grants: z.object({ store: grant.nullish(), account: grant.nullish() }),
+    hasHeldPremium: z.boolean(),
+    userId: z.string().nullish(),
+    email: z.string().nullish(),
+    orderRef: z.string().nullish(),
+    submittedOrderRef: z.string().nullish(),
+  }),
   counters: z.record(z.enum(Object.keys(INITIAL_STATE.counters)), count),
   solver: z.object({
     draft: z.object({ facelets, scramble: z.string().nullable() }).nullable(),
@@ -50,17 +83,7 @@ export const SLICE_SCHEMAS = {
       quizBest: count,
     }),
   ),
-  dailyChallenges: z.record(
-    z.iso.date(),
-    z.object({
-      date: z.iso.date(),
-      type: z.enum(['timed_solve', 'quiz', 'identify']),
-      payload: z.looseObject({}),
-      attemptCount: count,
-      isGoalMet: z.boolean(),
-      completedAt: timestamp.nullable(),
-    }),
-  ),
+  dailyChallenges: z.record(z.iso.date(), challenge),
   achievementProgress: z.record(
     z.string(),
     z.object({ achievementId: z.string(), value: count, unlockedAt: timestamp.nullable() }),

@@ -1,6 +1,5 @@
-import { FREE_STORED_SOLVE_COUNT } from '../../domain/freeTier';
 import { INITIAL_STATE } from '../initialState';
-import { countStoredSolves } from './solves';
+import { protectLargeHistory } from './solves';
 
 export const ACCOUNT_REDUCERS = {
   settingsChanged: ({ profile }, { settings }) => ({ profile: { ...profile, ...settings } }),
@@ -13,8 +12,5 @@ export const ACCOUNT_REDUCERS = {
 
   dataReset: ({ entitlement }) => ({ ...INITIAL_STATE, entitlement }),
 
-  backupRestored: ({ entitlement }, { state }) => {
-    const hasRestoredLargeBackup = countStoredSolves(state.solves) > FREE_STORED_SOLVE_COUNT;
-    return { ...state, entitlement, timer: { ...state.timer, hasRestoredLargeBackup } };
-  },
+  backupRestored: ({ entitlement }, { state }) => protectLargeHistory({ ...state, entitlement }),
 };

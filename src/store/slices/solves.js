@@ -44,7 +44,14 @@ const replaceSolve = (solves, location, replacements) => ({
 });
 
 export const selectIsPruningEnabled = ({ entitlement, timer }) =>
-  !entitlement.hasHeldPremium && !timer.hasRestoredLargeBackup;
+  !entitlement.hasHeldPremium && !timer.isPruningDisabled;
+
+/** Disables pruning when `state` holds more solves than the free limit. */
+export const protectLargeHistory = (state) => {
+  const isPruningDisabled = countStoredSolves(state.solves) > FREE_STORED_SOLVE_COUNT;
+  if (isPruningDisabled === state.timer.isPruningDisabled) return state;
+  return { ...state, timer: { ...state.timer, isPruningDisabled } };
+};
 
 const isAtPruningLimit = (state) =>
   selectIsPruningEnabled(state) && countStoredSolves(state.solves) >= FREE_STORED_SOLVE_COUNT;
