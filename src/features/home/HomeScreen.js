@@ -8,6 +8,8 @@ import { useSelector } from '../../contexts/StoreContext';
 import { formatSolveTime } from '../../domain/solveTime';
 import { selectBestTimeMs } from '../../store/solveSelectors';
 import { tw } from '../../utils/tw';
+import ContinueLessonCard from './ContinueLessonCard';
+import DailyChallengeCard from './DailyChallengeCard';
 import ShortcutCard from './ShortcutCard';
 
 const HomeScreen = ({ navigation }) => {
@@ -20,6 +22,8 @@ const HomeScreen = ({ navigation }) => {
         <View style={tw`h-px bg-border`} />
         <StreakSummary />
       </Card>
+      <DailyChallengeCard />
+      <ContinueLessonCard />
       <View style={tw`flex-row gap-3`}>
         <ShortcutCard
           icon="cube-scan"

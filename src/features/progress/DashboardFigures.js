@@ -4,10 +4,11 @@ import { useSelector } from '../../contexts/StoreContext';
 import { formatSolveTime } from '../../domain/solveTime';
 import { selectCompletedLessonCount, selectCurrentStreak } from '../../store/selectors';
 import { selectBestTimeMs } from '../../store/solveSelectors';
+import { formatAccuracy } from '../../utils/formatAccuracy';
 import { tw } from '../../utils/tw';
 
-const selectAccuracyText = ({ counters: { answerCount, correctAnswerCount } }) =>
-  answerCount === 0 ? '—' : `${Math.round((100 * correctAnswerCount) / answerCount)}%`;
+const selectAccuracyText = ({ counters }) =>
+  formatAccuracy(counters.correctAnswerCount, counters.answerCount);
 
 const DashboardFigures = () => {
   const lessonCount = useSelector(selectCompletedLessonCount);
