@@ -1,4 +1,5 @@
-import { FACELETS_PER_FACE, FACES } from '../facelets';
+import { getFirstFaceletIndex } from '../faceletEdits';
+import { FACES } from '../facelets';
 import { createPathBatch } from './paths';
 import { FACE_CELLS, FLAT_BODY_SHAPE } from './shapes';
 
@@ -24,7 +25,7 @@ export const createFlatFrame = (x, y, cellWidth = CELL_SIZE, cellHeight = cellWi
 });
 
 export const addFlatFace = (batch, facelets, face, frame, letterAxes) => {
-  const firstIndex = FACES.indexOf(face) * FACELETS_PER_FACE;
+  const firstIndex = getFirstFaceletIndex(face);
   batch.addShape('body', FLAT_BODY_SHAPE, frame);
   FACE_CELLS.forEach((cell, cellIndex) =>
     batch.addFacelet(facelets[firstIndex + cellIndex], cell, frame, letterAxes),

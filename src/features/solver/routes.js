@@ -1,1 +1,7 @@
-export const SOLVER_ROUTES = [];
+import EnterCubeScreen from './EnterCubeScreen';
+import SolutionScreen from './SolutionScreen';
+
+export const SOLVER_ROUTES = [
+  { name: 'Solver', component: EnterCubeScreen, tab: { label: 'Solver', icon: 'cube-scan' } },
+  { name: 'Solution', component: SolutionScreen },
+];

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import { useHaptics } from '../../hooks/useHaptics';
+import { formatCount } from '../../utils/formatCount';
+import { tw } from '../../utils/tw';
+import { BLANK_FACELETS, ENTRY_ORDER } from './entryFaces';
+import EntryStatus from './EntryStatus';
+import FaceEditor from './FaceEditor';
+import FaceSelector from './FaceSelector';
+import FaultSheet from './FaultSheet';
+import LastSolutionRow from './LastSolutionRow';
+import { useCubeDraft } from './useCubeDraft';
+import { useEntryCheck } from './useEntryCheck';
+import { useSolverActions } from './useSolverActions';
+
+const describeRemainingRuns = (runCount) => {
+  if (runCount === Infinity) return undefined;
+  if (runCount === 0) return 'No free solves left today';
+  return `${formatCount(runCount, 'free solve')} left today`;
+};
+
+const DraftButtons = ({ draft }) => (
+  <>
+    <IconButton icon="undo" label="Undo" disabled={!draft.canUndo} onPress={draft.undoChange} />
+    <IconButton
+      icon="trash-can-outline"
+      label="Clear"
+      accessibilityHint="Removes every sticker. Undo brings them back"
+      disabled={draft.facelets === BLANK_FACELETS}
+      onPress={() => draft.changeDraft({ facelets: BLANK_FACELETS })}
+    />
+  </>
+);
+
+const SolverButtons = ({ solver, check }) => (
+  <View style={tw`flex-row gap-2`}>
+    <Button
+      label="Random"
+      icon="shuffle-variant"
+      variant="secondary"
+      isBusy={solver.runningTaskName === 'random'}
+      onPress={solver.randomizeDraft}
+    />
+    <Button
+      label={solver.hasSolution ? 'Show solution' : 'Solve'}
+      isBusy={solver.runningTaskName === 'solve'}
+      onPress={() => check.checkEntry() && solver.openSolution()}
+      style={tw`flex-1`}
+    />
+  </View>
+);
+
+const EnterCubeScreen = () => {
+  const [face, setFace] = useState(ENTRY_ORDER[0]);
+  const triggerHaptic = useHaptics();
+  const draft = useCubeDraft();
+  const solver = useSolverActions(draft);
+  const check = useEntryCheck(draft, (faultyFace) => {
+    triggerHaptic('error');
+    setFace(faultyFace);
+  });
+
+  return (
+    <Screen
+      title="Enter Cube"
+      subtitle={describeRemainingRuns(solver.remainingRunCount)}
+      headerActions={<DraftButtons draft={draft} />}
+      footer={<SolverButtons solver={solver} check={check} />}
+    >
+      <FaceSelector facelets={check.highlightedFacelets} selectedFace={face} onSelect={setFace} />
+      <FaceEditor
+        facelets={draft.facelets}
+        face={face}
+        highlightedIndexes={check.highlightedIndexes}
+        onChange={(facelets) => draft.changeDraft({ facelets })}
+      />
+      <EntryStatus draft={draft} check={check} solver={solver} />
+      {!solver.hasSolution && <LastSolutionRow />}
+      {check.isSheetOpen && (
+        <FaultSheet
+          fault={check.fault}
+          facelets={draft.facelets}
+          highlightedFacelets={check.highlightedFacelets}
+          onRepair={check.applyRepair}
+          onClose={check.closeSheet}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default EnterCubeScreen;
