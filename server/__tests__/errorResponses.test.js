@@ -23,6 +23,11 @@ describe('error responses', () => {
     assertApiError(response, 400, 'invalidRequest');
   });
 
+  it('report a malformed path as 400', async (context) => {
+    const server = await startTestServer(context);
+    assertApiError(await server.sendRequest('GET', '/%zz'), 400, 'invalidRequest');
+  });
+
   it('report a body over 64 KiB as 413', async (context) => {
     const server = await startTestServer(context);
     assertApiError(await server.requestCode('a'.repeat(64 * 1024)), 413, 'bodyTooLarge');

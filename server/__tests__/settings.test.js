@@ -23,9 +23,11 @@ describe('parseSettings', () => {
     ['SMTP_URL', 'localhost:25', /SMTP_URL: must start with smtps/],
     ['MAIL_FROM', 'Quarterturn', /MAIL_FROM: must contain an email address/],
     ['AUTH_CODE_SECRET', 'short', /AUTH_CODE_SECRET: .*32/],
+    ['TRUSTED_PROXIES', '10.0.0.0/8, true', /TRUSTED_PROXIES: 1: must be an IP address/],
     ['PORT', 'http', /PORT: .*number/],
     ['GOOGLE_SERVICE_ACCOUNT_KEY', 'key.json', /GOOGLE_SERVICE_ACCOUNT_KEY: must be JSON/],
     ['GOOGLE_SERVICE_ACCOUNT_KEY', '{}', /GOOGLE_SERVICE_ACCOUNT_KEY: private_key: is required/],
+    ['GOOGLE_SERVICE_ACCOUNT_KEY', '{"private_key":"x"}', /private_key: must be a PEM/],
     ['GOOGLE_PACKAGE_NAME', 'com.example', /GOOGLE_SERVICE_ACCOUNT_KEY must be set together/],
   ]) {
     it(`rejects ${name}=${value}`, () => {

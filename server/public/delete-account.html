@@ -17,15 +17,9 @@
       </p>
       <noscript><p>Turn on JavaScript to use this page.</p></noscript>
 
-      <form id="email-step" class="step">
+      <form id="email-step" class="step" novalidate>
         <label for="email">Email address</label>
-        <input
-          id="email"
-          type="email"
-          autocomplete="email"
-          aria-describedby="email-error"
-          required
-        />
+        <input id="email" type="email" autocomplete="email" aria-describedby="email-error" />
         <p id="email-error" role="alert"></p>
         <button>Email me a code</button>
       </form>
@@ -37,7 +31,6 @@
           inputmode="numeric"
           autocomplete="one-time-code"
           aria-describedby="code-error"
-          required
         />
         <p id="code-error" role="alert"></p>
         <button class="destructive">Delete my account</button>

@@ -13,4 +13,6 @@ export const applyMigrations = (databaseUrl, logger) =>
     // Instances that start together migrate one after the other.
     advisoryLockMode: 'wait',
     logger,
+  }).catch((cause) => {
+    throw new Error('Migrating the database at DATABASE_URL failed.', { cause });
   });

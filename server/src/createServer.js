@@ -27,6 +27,7 @@ export const createServer = async ({ settings, verifiers, logStream }) => {
   const server = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendErrorResponse,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     ...createLoggingOptions(settings.LOG_LEVEL, logStream),
   });

@@ -1,21 +1,36 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import { formatIssues } from './validation.js';
 
 const MIN_SECRET_LENGTH = 32;
 
-const jsonSchema = z.string().transform((text, context) => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    // The SyntaxError is dropped because it quotes the text, which holds a private key.
-    context.addIssue('must be JSON');
-    return z.NEVER;
-  }
-});
+const createDecodingSchema = (decodeText, message) =>
+  z.string().transform((text, context) => {
+    try {
+      return decodeText(text);
+    } catch {
+      // The error is dropped because it can quote the text, which holds a private key.
+      context.addIssue(message);
+      return z.NEVER;
+    }
+  });
 
-const serviceAccountKeySchema = jsonSchema.pipe(
-  z.object({ client_email: z.string(), private_key: z.string(), token_uri: z.url() }),
+const serviceAccountKeySchema = createDecodingSchema(JSON.parse, 'must be JSON').pipe(
+  z.object({
+    client_email: z.string(),
+    private_key: createDecodingSchema(createPrivateKey, 'must be a PEM private key'),
+    token_uri: z.url(),
+  }),
 );
+
+const proxySchema = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  "must be an IP address, a CIDR range or 'loopback'",
+);
+const proxyListSchema = z
+  .string()
+  .transform((text) => text.split(/\s*,\s*/))
+  .pipe(z.array(proxySchema));
 
 const hasCompleteGoogleSettings = (settings) =>
   Boolean(settings.GOOGLE_PACKAGE_NAME) === Boolean(settings.GOOGLE_SERVICE_ACCOUNT_KEY);
@@ -29,7 +44,7 @@ const settingsSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(8080),
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: proxyListSchema.optional(),
     IP_REQUEST_LIMIT: z.coerce.number().int().positive().default(60),
     APPLE_BUNDLE_ID: z.string().optional(),
     GOOGLE_PACKAGE_NAME: z.string().optional(),

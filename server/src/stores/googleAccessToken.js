@@ -1,4 +1,3 @@
-import { createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { sendGoogleRequest } from './googleRequest.js';
 
@@ -8,8 +7,7 @@ const RENEWAL_MARGIN_MS = 60_000;
 
 /** Returns `getAccessToken()`, which caches the service account's OAuth token until it expires. */
 export const createAccessTokenProvider = (serviceAccountKey) => {
-  const { client_email: issuer, token_uri: tokenUrl } = serviceAccountKey;
-  const privateKey = createPrivateKey(serviceAccountKey.private_key);
+  const { client_email: issuer, private_key: privateKey, token_uri: tokenUrl } = serviceAccountKey;
   let cache = { accessToken: null, renewalTimeMs: 0 };
 
   const requestAccessToken = async () => {
