@@ -8,7 +8,7 @@ export const XP_REWARDS = {
 
 export const LESSON_QUIZ_PASS_SCORE = 4;
 export const LESSON_QUIZ_MAX_SCORE = 5;
-export const MAX_LEVEL = 20;
+const MAX_LEVEL = 20;
 
 export const RANKS = [
   { level: 1, name: 'Cube Cadet' },
@@ -19,7 +19,7 @@ export const RANKS = [
 ];
 
 /** Returns the total XP at which `level` starts. */
-export const getLevelStartXp = (level) => 50 * (level - 1) * level;
+const getLevelStartXp = (level) => 50 * (level - 1) * level;
 
 export const getLevel = (xp) => {
   let level = 1;

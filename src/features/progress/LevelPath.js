@@ -6,8 +6,6 @@ import { getRank, RANKS } from '../../domain/xp';
 import { selectLevelProgress } from '../../store/selectors';
 import { tw } from '../../utils/tw';
 
-const MAX_LABEL_FONT_SCALE = 1.1;
-
 const selectLevel = (state) => selectLevelProgress(state).level;
 
 /** Returns how far `level` is from the rank before `rankIndex` to that rank, from 0 to 100. */
@@ -39,9 +37,10 @@ const LevelPath = () => {
           style={tw`flex-1 items-center gap-1`}
         >
           <LevelBadge level={rank.level} size={32} isReached={rank.level <= level} />
+          {/* Five names fill 320 points, so they do not follow the system font scale. */}
           <AppText
             color={rank === getRank(level) ? 'foreground' : 'muted'}
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            allowFontScaling={false}
             style={tw`text-center text-[11px] leading-[14px]`}
           >
             {rank.name.replace(' ', '\n')}

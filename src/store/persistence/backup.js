@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CHUNK_LENGTH } from '../chunkedList';
-import { migrateRecord, STORAGE_VERSION } from './migrations';
+import { migrateRecord, RECORD_FORMAT_VERSION } from './migrations';
 import { describeRecords } from './recordLabels';
 import {
   convertRecordsToState,
@@ -33,7 +33,7 @@ export const formatBackup = (state, createdAt) => {
   records.delete('entitlement');
   return JSON.stringify({
     format: BACKUP_FORMAT,
-    version: STORAGE_VERSION,
+    version: RECORD_FORMAT_VERSION,
     createdAt,
     records: Object.fromEntries(records),
   });
@@ -54,7 +54,7 @@ const parseJson = (text) => {
 
 const parseEnvelope = (json) => {
   if (json?.format !== BACKUP_FORMAT) throw new BackupError(NOT_A_BACKUP_MESSAGE);
-  if (json.version > STORAGE_VERSION) {
+  if (json.version > RECORD_FORMAT_VERSION) {
     throw new BackupError('A newer version of Quarterturn made this backup. Update the app first.');
   }
   const { success, data } = ENVELOPE_SCHEMA.safeParse(json);

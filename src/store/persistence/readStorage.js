@@ -1,4 +1,4 @@
-import { migrateRecord, STORAGE_VERSION } from './migrations';
+import { migrateRecord, RECORD_FORMAT_VERSION } from './migrations';
 import { convertRecordsToState, isChunkName } from './records';
 import { SLICE_SCHEMAS } from './schemas';
 import { JOURNAL_KEY, parseRecordKey } from './storageKeys';
@@ -20,7 +20,7 @@ const isValidRecord = (name, value) =>
 
 /** Resolves to `entry` plus either its `value` or a `failure`: `newerVersion` or `unreadable`. */
 const readEntry = async (storage, entry) => {
-  if (entry.version > STORAGE_VERSION) return { ...entry, failure: 'newerVersion' };
+  if (entry.version > RECORD_FORMAT_VERSION) return { ...entry, failure: 'newerVersion' };
   try {
     const value = migrateRecord({ ...entry, value: JSON.parse(await storage.getItem(entry.key)) });
     return {

@@ -1,4 +1,4 @@
-import { STORAGE_VERSION } from './migrations';
+import { RECORD_FORMAT_VERSION } from './migrations';
 
 /** Exists only during a write. It holds the keys that a load must ignore, as a JSON array. */
 export const JOURNAL_KEY = 'quarterturn:journal';
@@ -6,7 +6,7 @@ export const JOURNAL_KEY = 'quarterturn:journal';
 const RECORD_KEY_PATTERN = /^quarterturn:v(\d+):(.+):(\d+)$/;
 
 export const formatRecordKey = (name, revision) =>
-  `quarterturn:v${STORAGE_VERSION}:${name}:${revision}`;
+  `quarterturn:v${RECORD_FORMAT_VERSION}:${name}:${revision}`;
 
 /** Returns `{ key, version, name, revision }`, or null when `key` is not a record key. */
 export const parseRecordKey = (key) => {

@@ -1,4 +1,4 @@
-import { addTimedSolve, createSolve } from './solves';
+import { addTimedSolve, createSolveRecord } from './solves';
 
 const updateChallenge = ({ dailyChallenges }, date, fields) => ({
   dailyChallenges: { ...dailyChallenges, [date]: { ...dailyChallenges[date], ...fields } },
@@ -30,7 +30,7 @@ export const CHALLENGE_REDUCERS = {
     });
     if (!isFirstChallengeSolve(state, action)) return changes;
 
-    const solve = createSolve({ ...action.solve, ...action, source: 'challenge' });
+    const solve = createSolveRecord({ ...action.solve, ...action, source: 'challenge' });
     return { ...changes, ...addTimedSolve(state, solve) };
   },
 

@@ -10,7 +10,7 @@ import {
 } from '../chunkedList';
 import { getTimerSession, updateTimerSession } from './timerSessions';
 
-export const createSolve = ({ id, timeMs, penalty, scramble = '', source, timestamp }) => ({
+export const createSolveRecord = ({ id, timeMs, penalty, scramble = '', source, timestamp }) => ({
   id,
   timeMs: Math.floor(timeMs),
   penalty,
@@ -83,7 +83,7 @@ const insertByDate = (chunks, solve) => {
 
 export const SOLVE_REDUCERS = {
   solveRecorded: (state, action) => {
-    const solve = createSolve(action);
+    const solve = createSolveRecord(action);
     if (solve.source !== 'drill') return addTimedSolve(state, solve);
     const drillSolve = { ...solve, algorithmId: action.algorithmId };
     return { drillSolves: appendItem(state.drillSolves, drillSolve) };
