@@ -13,6 +13,11 @@ import { tw } from '../../utils/tw';
 import FavoriteButton from './FavoriteButton';
 
 const DIAGRAM_SIZE = 72;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Returns notation that wraps between chunks only. */
+const joinUnbreakableChunks = (chunks) =>
+  chunks.map((chunk) => chunk.replace(/ /g, NO_BREAK_SPACE)).join(' ');
 
 const LockLabel = () => (
   <View style={tw`flex-row items-center gap-1`}>
@@ -46,7 +51,7 @@ const AlgorithmRow = ({ algorithm }) => {
           <AppText variant="label">{algorithm.name}</AppText>
           {isUnlocked ? (
             <AppText variant="mono" color="muted" style={tw`text-[13px] leading-[18px]`}>
-              {algorithm.moves}
+              {joinUnbreakableChunks(algorithm.chunks)}
             </AppText>
           ) : (
             <LockLabel />

@@ -27,7 +27,7 @@ const DrillSummary = ({ algorithm, solves, previousBestMs }) => {
       <View style={tw`mt-3 flex-row gap-2 self-stretch`}>
         <StatTile label="Best" value={formatSolveTime(bestMs)} />
         <StatTile label="Mean" value={formatSolveTime(meanMs)} />
-        <StatTile label="Turns/second" value={turnsPerSecond.toFixed(1)} />
+        <StatTile label="Turns/sec" value={turnsPerSecond.toFixed(1)} />
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import { useIsPremium } from '../../hooks/useIsPremium';
 
-const SEARCH_HINT = "Try a name (Sune), a number (OLL 27) or moves (R U R').";
+const SEARCH_HINT = "Try Sune, OLL 27 or R U R'.";
 const FREE_SEARCH_HINT = `${SEARCH_HINT} Moves find unlocked algorithms only.`;
 
 const NoResults = ({ query, unfilteredCount, onClearFilter }) => {

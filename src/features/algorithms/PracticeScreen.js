@@ -7,6 +7,7 @@ import Screen from '../../components/Screen';
 import TimerPad from '../../components/TimerPad';
 import { getAlgorithm } from '../../domain/algorithms';
 import { canDrillAlgorithm } from '../../domain/freeTier';
+import { formatSolveTime } from '../../domain/solveTime';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { tw } from '../../utils/tw';
@@ -52,12 +53,13 @@ const PracticeScreen = ({ route }) => {
   const footer = (
     <>
       <Button
-        variant="secondary"
+        variant="text"
         icon="undo"
         label="Redo last"
         accessibilityHint="Deletes the last time so that you can repeat it"
         disabled={solves.length === 0}
         onPress={deleteLastRepetition}
+        style={tw`self-center`}
       />
       {isFinished && <Button icon="repeat" label="Drill again" onPress={restartDrill} />}
     </>
@@ -78,6 +80,7 @@ const PracticeScreen = ({ route }) => {
           >
             <AppText variant="overline" color="muted">
               {solves.length} of {REPETITION_COUNT} done
+              {previousBestMs !== null && ` · ${formatSolveTime(previousBestMs)} to beat`}
             </AppText>
           </TimerPad>
         </>
