@@ -17,7 +17,7 @@ test('completing the daily challenge extends a streak of 4 to 5', async ({ page 
     ACTIVE_DATES.map((date) => createSolveAction(150_000, { timestamp: `${date}T12:00` })),
   );
   await page.goto('/');
-  await tapButton(page, 'Today’s challenge');
+  await tapButton(page, 'Daily challenge');
   await tapButton(page, 'Start');
   await answerQuiz(page, QUIZ_QUESTIONS, 5);
   await expect(streakText).toHaveText('4-day streak');

@@ -24,24 +24,26 @@ export const getChallengeType = (date) => {
   return cycleTypes[dayIndex - cycleIndex * CHALLENGE_TYPES.length];
 };
 
+export const getDailyScramble = (date) => generateMoveScramble(createSeededRandom(date));
+
 const pickQuizSetIds = (random) =>
   shuffleArray(Object.values(QUESTIONS_BY_CATEGORY), random)
     .slice(0, QUIZ_SET_QUESTION_COUNT)
     .map((questions) => shuffleArray(questions, random)[0].id);
 
 const PAYLOAD_FACTORY_BY_TYPE = {
-  timed_solve: (random, recentSolves) => ({
-    scramble: generateMoveScramble(random),
+  timed_solve: (date, recentSolves) => ({
+    scramble: getDailyScramble(date),
     targetMs: computeChallengeTargetMs(recentSolves),
   }),
-  quiz: (random) => ({ questionIds: pickQuizSetIds(random) }),
-  identify: (random) => ({ cases: pickIdentifyCases(random) }),
+  quiz: (date) => ({ questionIds: pickQuizSetIds(createSeededRandom(date)) }),
+  identify: (date) => ({ cases: pickIdentifyCases(createSeededRandom(date)) }),
 };
 
 /** The result depends on `date` alone, except `targetMs`, which follows `recentSolves`. */
 export const createDailyChallenge = (date, recentSolves) => {
   const type = getChallengeType(date);
-  const payload = PAYLOAD_FACTORY_BY_TYPE[type](createSeededRandom(date), recentSolves);
+  const payload = PAYLOAD_FACTORY_BY_TYPE[type](date, recentSolves);
   return { date, type, payload };
 };
 

@@ -3,7 +3,7 @@ import { QUIZ_SET_QUESTION_COUNT, REQUIRED_CORRECT_COUNT_BY_TYPE } from '../doma
 export const CHALLENGE_DESCRIPTION_BY_TYPE = {
   timed_solve: {
     title: 'Beat the clock',
-    goal: 'Solve one scramble under your target time.',
+    goal: 'Solve a scramble under your target.',
     icon: 'timer-outline',
   },
   quiz: {

@@ -60,7 +60,11 @@ const ChallengeOverview = ({ challenge, status, lastResultText, isFromArchive, o
       subtitle={formatChallengeDate(challenge.date)}
       footer={<ChallengeActions date={challenge.date} status={displayedStatus} onStart={onStart} />}
     >
-      <ChallengeGoal challenge={challenge} lastResultText={lastResultText} />
+      <ChallengeGoal
+        challenge={challenge}
+        isCompleted={status === 'completed'}
+        lastResultText={lastResultText}
+      />
       {notice && <Notice isAlert {...notice} />}
       {isToday && (
         <Card>

@@ -3,19 +3,17 @@ import Screen from '../../components/Screen';
 import { REQUIRED_CORRECT_COUNT_BY_TYPE, getChallengeQuestions } from '../../domain/dailyChallenge';
 
 const QuizAttempt = ({ title, challenge, onResult, onClose }) => {
-  const questions = getChallengeQuestions(challenge);
-
   const finishAttempt = ({ correctCount }) => {
     onResult({
       isGoalMet: correctCount >= REQUIRED_CORRECT_COUNT_BY_TYPE[challenge.type],
-      resultText: `${correctCount}/${questions.length}`,
+      resultText: `${correctCount} right`,
     });
     onClose();
   };
 
   return (
     <Screen title={title} isScrollable={false}>
-      <QuizRunner questions={questions} onFinish={finishAttempt} />
+      <QuizRunner questions={getChallengeQuestions(challenge)} onFinish={finishAttempt} />
     </Screen>
   );
 };

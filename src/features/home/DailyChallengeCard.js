@@ -27,7 +27,7 @@ const DailyChallengeCard = () => {
     <NavigationCard
       icon={icon}
       color="streak"
-      title="Today’s challenge"
+      title="Daily challenge"
       description={title}
       accessibilityHint={`${title}. ${badge.label}`}
       onPress={() => navigation.navigate('Challenge')}

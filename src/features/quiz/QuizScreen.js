@@ -38,7 +38,7 @@ const QuizScreen = ({ navigation }) => {
   return (
     <Screen title="Quiz">
       <AppText color="muted">
-        {SESSION_QUESTION_COUNT} questions a round, {XP_REWARDS.correctAnswer} XP per right answer.
+        {SESSION_QUESTION_COUNT} questions, {XP_REWARDS.correctAnswer} XP per right answer.
       </AppText>
       <View style={tw`flex-row flex-wrap gap-3`}>
         {summaries.map((summary) => (

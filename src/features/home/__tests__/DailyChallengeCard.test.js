@@ -13,7 +13,7 @@ const CHALLENGE_ACTIONS = [
 ];
 
 const getCardHint = () =>
-  screen.getByRole('button', { name: 'Today’s challenge' }).props.accessibilityHint;
+  screen.getByRole('button', { name: 'Daily challenge' }).props.accessibilityHint;
 
 describe('DailyChallengeCard', () => {
   beforeEach(() => setLocalDate(DATE));
@@ -43,7 +43,7 @@ describe('DailyChallengeCard', () => {
   it('opens the challenge', async () => {
     await renderApp();
 
-    await pressButton('Today’s challenge');
+    await pressButton('Daily challenge');
 
     expect(screen.getByRole('heading', { name: 'Mixed quiz' })).toBeVisible();
   });

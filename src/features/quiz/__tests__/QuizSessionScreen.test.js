@@ -16,6 +16,8 @@ const renderSession = (category = 'concepts') =>
 const playSession = (correctCount) =>
   answerQuiz(QUIZ_QUESTIONS, { questionCount: 10, correctCount });
 
+afterEach(() => jest.useRealTimers());
+
 describe('quiz question', () => {
   it('disables Next question until the question is answered', async () => {
     await renderSession();
@@ -74,10 +76,15 @@ describe('quiz question', () => {
     expect((await readStoredState()).counters.answerCount).toBe(1);
   });
 
-  it('plays a Sequence Match question without showing its moves', async () => {
+  it('plays a Sequence Match question automatically', async () => {
+    jest.useFakeTimers();
     await renderSession('sequence_match');
 
-    await screen.findByRole('button', { name: 'Pause' }, { timeout: 10_000 });
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
+  it('hides the move list of a Sequence Match question', async () => {
+    await renderSession('sequence_match');
 
     expect(screen.queryByRole('button', { name: /^Move 1/ })).toBeNull();
   });
