@@ -5,3 +5,7 @@ export const describeLessonPosition = (lesson, progress) =>
   progress
     ? `Step ${getSavedSubstepIndex(lesson, progress) + 1} of ${lesson.substeps.length}`
     : `${lesson.substeps.length} steps`;
+
+/** Returns `Continue lesson 3`, or `Start lesson 3` while `progress` is undefined. */
+export const describeLessonAction = (lesson, progress) =>
+  `${progress ? 'Continue' : 'Start'} lesson ${lesson.order}`;

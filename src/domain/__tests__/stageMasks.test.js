@@ -1,6 +1,6 @@
 import { applyNotation, YELLOW_TOP_FACELETS } from '../../cube/facelets';
 import { STAGE_IDS } from '../stageGoals';
-import { dimForStage } from '../stageMasks';
+import { dimForPieces, dimForStage } from '../stageMasks';
 
 describe('dimForStage', () => {
   it.each([
@@ -22,5 +22,12 @@ describe('dimForStage', () => {
     expect(dimForStage(applyNotation(YELLOW_TOP_FACELETS, scramble), stageId)).toBe(
       applyNotation(dimForStage(YELLOW_TOP_FACELETS, stageId), scramble),
     );
+  });
+});
+
+describe('dimForPieces', () => {
+  it('keeps the centers and the named edge, but no corner that shares its colors', () => {
+    const undimmedColors = dimForPieces(YELLOW_TOP_FACELETS, ['UF']).replace(/[a-z]/g, '');
+    expect(undimmedColors).toBe('DLFFUURB');
   });
 });

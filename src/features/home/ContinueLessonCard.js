@@ -4,7 +4,7 @@ import NavigationCard from '../../components/NavigationCard';
 import { useSelector } from '../../contexts/StoreContext';
 import { findNextLesson } from '../../domain/lessonProgress';
 import { selectLessonProgress } from '../../store/selectors';
-import { describeLessonPosition } from '../../utils/lessonDescriptions';
+import { describeLessonAction, describeLessonPosition } from '../../utils/lessonDescriptions';
 
 const ContinueLessonCard = () => {
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ const ContinueLessonCard = () => {
   }
 
   const progress = lessonProgress[lesson.id];
-  const verb = progress ? 'Continue' : 'Start';
+  const action = describeLessonAction(lesson, progress);
   const position = describeLessonPosition(lesson, progress);
 
   return (
@@ -32,7 +32,7 @@ const ContinueLessonCard = () => {
       icon="school"
       title={lesson.title}
       description={`Lesson ${lesson.order} · ${lesson.summary}`}
-      aria-label={`${verb} lesson ${lesson.order}: ${lesson.title}. ${position}`}
+      aria-label={`${action}: ${lesson.title}. ${position}`}
       accessibilityHint={lesson.summary}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
     >

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import ProgressBar from '../../components/ProgressBar';
 import Screen from '../../components/Screen';
 import { useSelector } from '../../contexts/StoreContext';
 import { findNextLesson } from '../../domain/lessonProgress';
 import { LESSONS } from '../../domain/lessons';
 import { selectCompletedLessonCount, selectLessonProgress } from '../../store/selectors';
+import { describeLessonAction } from '../../utils/lessonDescriptions';
 import { tw } from '../../utils/tw';
 import LessonCard from './LessonCard';
 
@@ -14,8 +16,17 @@ const LearnScreen = ({ navigation }) => {
   const completedCount = useSelector(selectCompletedLessonCount);
   const nextLesson = findNextLesson(lessonProgress);
 
+  const openLesson = (lesson) => navigation.navigate('Lesson', { lessonId: lesson.id });
+
+  const footer = nextLesson && (
+    <Button
+      label={describeLessonAction(nextLesson, lessonProgress[nextLesson.id])}
+      onPress={() => openLesson(nextLesson)}
+    />
+  );
+
   return (
-    <Screen title="Learn">
+    <Screen title="Learn" footer={footer}>
       <View style={tw`mb-1 gap-2`}>
         <AppText color="muted">
           {completedCount} of {LESSONS.length} lessons complete
@@ -32,7 +43,7 @@ const LearnScreen = ({ navigation }) => {
           lesson={lesson}
           progress={lessonProgress[lesson.id]}
           isNext={lesson === nextLesson}
-          onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+          onPress={() => openLesson(lesson)}
         />
       ))}
     </Screen>

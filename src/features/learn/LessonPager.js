@@ -13,16 +13,16 @@ import LessonOutlineSheet from './LessonOutlineSheet';
 import SubstepPage from './SubstepPage';
 import { useSubstepPaging } from './useSubstepPaging';
 
-// Pages farther than this from the current one stay empty, to keep opening a lesson fast.
-const RENDERED_PAGE_DISTANCE = 1;
-
 /** Shows one sub-step per page. Next completes a sub-step, and calls `onFinish` after the last. */
 const LessonPager = ({ lesson, onFinish }) => {
   const { Pager } = useServices();
   const dispatch = useDispatch();
   const triggerHaptic = useHaptics();
   const pagerRef = useRef(null);
-  const { initialIndex, substepIndex, openSubstep } = useSubstepPaging(lesson, pagerRef);
+  const { initialIndex, substepIndex, isPageRendered, openSubstep } = useSubstepPaging(
+    lesson,
+    pagerRef,
+  );
   const [pageHeight, setPageHeight] = useState(0);
   const [selectedSpeed, setSelectedSpeed] = useState(null);
   const [isOutlineOpen, setIsOutlineOpen] = useState(false);
@@ -86,7 +86,7 @@ const LessonPager = ({ lesson, onFinish }) => {
               collapsable={false}
               style={tw`h-full w-full`}
             >
-              {Math.abs(index - substepIndex) <= RENDERED_PAGE_DISTANCE && (
+              {isPageRendered(index) && (
                 <SubstepPage
                   substep={substep}
                   height={pageHeight}

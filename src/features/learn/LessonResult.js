@@ -9,7 +9,7 @@ import LessonRecap from './LessonRecap';
 
 const PASS_TEXT = {
   title: 'Quiz passed',
-  message: 'Now try it on your own cube until it feels easy.',
+  message: 'Now practise on your own cube.',
 };
 const FAIL_TEXT = {
   title: 'Not quite yet',

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from '../../contexts/StoreContext';
 import { getSavedSubstepIndex } from '../../domain/lessonProgress';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -21,5 +21,9 @@ export const useSubstepPaging = (lesson, pagerRef) => {
     else pagerRef.current.setPage(index);
   };
 
-  return { initialIndex, substepIndex, openSubstep };
+  // Only the current page renders urgently. Its neighbors follow, and all other pages stay empty.
+  const deferredIndex = useDeferredValue(substepIndex, -Infinity);
+  const isPageRendered = (index) => index === substepIndex || Math.abs(index - deferredIndex) <= 1;
+
+  return { initialIndex, substepIndex, isPageRendered, openSubstep };
 };
