@@ -39,7 +39,7 @@ const Shortcuts = () => {
           variant="mono"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={tw`text-[26px] leading-[36px]`}
+          style={tw`text-[22px] leading-[32px]`}
         >
           {formatSolveTime(bestTimeMs ?? 0)}
         </AppText>
