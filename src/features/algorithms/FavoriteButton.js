@@ -6,7 +6,7 @@ import { selectFavoriteIds } from '../../store/selectors';
 const FavoriteButton = ({ algorithm, style }) => {
   const dispatch = useDispatch();
   const triggerHaptic = useHaptics();
-  const isFavorite = useSelector((state) => selectFavoriteIds(state).includes(algorithm.id));
+  const isChecked = useSelector((state) => selectFavoriteIds(state).includes(algorithm.id));
 
   const handlePress = () => {
     triggerHaptic('selection');
@@ -17,9 +17,9 @@ const FavoriteButton = ({ algorithm, style }) => {
     <IconButton
       role="checkbox"
       label={`Favorite ${algorithm.name}`}
-      aria-checked={isFavorite}
-      icon={isFavorite ? 'star' : 'star-outline'}
-      color={isFavorite ? 'primary' : 'muted'}
+      aria-checked={isChecked}
+      icon={isChecked ? 'star' : 'star-outline'}
+      color={isChecked ? 'primary' : 'muted'}
       onPress={handlePress}
       style={style}
     />
