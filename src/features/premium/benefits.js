@@ -6,7 +6,7 @@ import {
 
 export const BENEFITS = [
   { icon: 'cube-outline', text: 'Unlimited solver runs and auto play' },
-  { icon: 'format-list-bulleted', text: 'Every F2L, OLL and PLL case, with drills' },
+  { icon: 'format-list-bulleted', text: 'Full F2L, OLL and PLL, with drills' },
   { icon: 'stairs-up', text: 'CFOP walkthroughs of your own cube' },
   { icon: 'chart-line', text: 'Full history, Ao50, Ao100 and more' },
   { icon: 'calendar-month-outline', text: 'Every past daily challenge' },

@@ -32,10 +32,10 @@ const ThemeSection = () => {
   return (
     <Section title="Cube theme">
       <Card style={tw`gap-2 p-2`}>
-        <View style={tw`h-36 w-36 self-center`}>
+        <View style={tw`h-36`}>
           <CubeViewer facelets={PREVIEW_FACELETS} theme={previewTheme} />
         </View>
-        <View role="radiogroup" aria-label="Cube theme" style={tw`flex-row flex-wrap`}>
+        <View role="radiogroup" aria-label="Cube theme" style={tw`flex-row flex-wrap justify-center`}>
           {CUBE_THEMES.map((theme) => (
             <ThemeOption
               key={theme.id}
