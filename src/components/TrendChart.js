@@ -2,12 +2,14 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { formatSolveTime } from '../domain/solveTime';
 import { getTrendPoints } from '../domain/trendSeries';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
 import Icon from './Icon';
 import TrendPlot from './TrendPlot';
 
 const PLOT_HEIGHT = 148;
+const COMPACT_PLOT_HEIGHT = 108;
 const LEGEND_ITEMS = [
   { label: 'Time', icon: 'circle-medium', color: 'foreground' },
   { label: 'Ao5', icon: 'minus-thick', color: 'info' },
@@ -25,6 +27,7 @@ const describeTrend = (points, finiteTimesMs) => {
 /** Plots the newest 50 of `solves` (oldest first) with their Ao5, at its parent's width. */
 const TrendChart = ({ solves }) => {
   const [width, setWidth] = useState(0);
+  const height = useIsCompact() ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
   const points = getTrendPoints(solves);
   const finiteTimesMs = points.map(({ timeMs }) => timeMs).filter(Number.isFinite);
 
@@ -43,11 +46,8 @@ const TrendChart = ({ solves }) => {
 
   return (
     <View accessible role="img" aria-label={describeTrend(points, finiteTimesMs)} style={tw`gap-1`}>
-      <View
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={{ height: PLOT_HEIGHT }}
-      >
-        {width > 0 && <TrendPlot points={points} width={width} height={PLOT_HEIGHT} />}
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ height }}>
+        {width > 0 && <TrendPlot points={points} width={width} height={height} />}
       </View>
       <View style={tw`flex-row flex-wrap justify-center gap-x-3`}>
         {LEGEND_ITEMS.map(({ label, icon, color }) => (

@@ -8,9 +8,9 @@ const DNF_MARK_Y = 6;
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_PROPS = { fill: COLORS.muted, fontSize: 11, fontFamily: tw`font-mono`.fontFamily };
 
-/** Formats as `9.5s`, `12s` or `1:30`. */
+/** Formats whole seconds as `12s` or `1:30`. */
 const formatTick = (timeMs) =>
-  formatSolveTime(timeMs).replace(/\.00$|0$/, '') + (timeMs < 60_000 ? 's' : '');
+  formatSolveTime(timeMs).replace('.00', '') + (timeMs < 60_000 ? 's' : '');
 
 /** Joins consecutive finite values; a DNF or a missing average leaves a gap. */
 const buildLinePath = (valuesMs, getX, getY) =>

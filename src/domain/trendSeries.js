@@ -4,7 +4,8 @@ import { getEffectiveTimeMs } from './solveTime';
 const TREND_SOLVE_COUNT = 50;
 const AVERAGE_WINDOW_SIZE = 5;
 const TARGET_INTERVAL_COUNT = 3;
-const TICK_STEPS_MS = [0.5, 1, 2, 5, 10, 15, 30].map((seconds) => seconds * 1000);
+const TICK_STEPS_MS = [1, 2, 5, 10, 15, 30].map((seconds) => seconds * 1000);
+const AXIS_PADDING_MS = 100;
 const MINUTE_MS = 60_000;
 
 /** Returns `{ solveNumber, timeMs, averageMs }` for the newest 50 of `solves` (oldest first). */
@@ -31,13 +32,13 @@ export const getTimeTicksMs = (points) => {
     .filter(Number.isFinite);
   if (valuesMs.length === 0) return [];
 
-  const minMs = Math.min(...valuesMs);
-  const maxMs = Math.max(...valuesMs);
+  const minMs = Math.max(0, Math.min(...valuesMs) - AXIS_PADDING_MS);
+  const maxMs = Math.max(...valuesMs) + AXIS_PADDING_MS;
   const minStepMs = (maxMs - minMs) / TARGET_INTERVAL_COUNT;
   const stepMs =
     TICK_STEPS_MS.find((tickStepMs) => tickStepMs >= minStepMs) ??
     Math.ceil(minStepMs / MINUTE_MS) * MINUTE_MS;
   const firstStep = Math.floor(minMs / stepMs);
-  const intervalCount = Math.max(1, Math.ceil(maxMs / stepMs) - firstStep);
+  const intervalCount = Math.ceil(maxMs / stepMs) - firstStep;
   return Array.from({ length: intervalCount + 1 }, (_, index) => (firstStep + index) * stepMs);
 };

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import BottomSheet from '../../components/BottomSheet';
+import Button from '../../components/Button';
+import { useDispatch, useSelector } from '../../contexts/StoreContext';
+import { selectActiveSession, selectSessionSummaries } from '../../store/solveSelectors';
+import { formatCount } from '../../utils/formatCount';
+import { tw } from '../../utils/tw';
+import SessionNameForm from './SessionNameForm';
+import SessionRow from './SessionRow';
+
+const TITLE_BY_MODE = {
+  list: 'Sessions',
+  create: 'New session',
+  rename: 'Rename session',
+  delete: 'Delete session?',
+};
+
+const SessionSheet = ({ onClose }) => {
+  const dispatch = useDispatch();
+  const sessions = useSelector(selectSessionSummaries);
+  const activeSession = useSelector(selectActiveSession);
+  const [{ mode, editedSession }, setStep] = useState({ mode: 'list' });
+  const otherNames = sessions.filter(({ id }) => id !== editedSession?.id).map(({ name }) => name);
+  const isList = mode === 'list';
+
+  const showList = () => setStep({ mode: 'list' });
+
+  const handleSelect = (sessionId) => {
+    dispatch({ type: 'timerSessionSelected', sessionId });
+    onClose();
+  };
+
+  const handleCreate = (name) => {
+    dispatch({ type: 'timerSessionCreated', name });
+    onClose();
+  };
+
+  const handleRename = (name) => {
+    dispatch({ type: 'timerSessionRenamed', sessionId: editedSession.id, name });
+    showList();
+  };
+
+  const handleDelete = () => {
+    dispatch({ type: 'timerSessionDeleted', sessionId: editedSession.id });
+    showList();
+  };
+
+  return (
+    <BottomSheet
+      title={TITLE_BY_MODE[mode]}
+      onClose={isList ? onClose : showList}
+      footer={
+        isList && (
+          <Button icon="plus" label="New session" onPress={() => setStep({ mode: 'create' })} />
+        )
+      }
+    >
+      {isList && (
+        <View role="radiogroup" aria-label="Sessions" style={tw`gap-2`}>
+          {sessions.map((session) => (
+            <SessionRow
+              key={session.id}
+              session={session}
+              isActive={session.id === activeSession.id}
+              canDelete={sessions.length > 1}
+              onSelect={() => handleSelect(session.id)}
+              onRename={() => setStep({ mode: 'rename', editedSession: session })}
+              onDelete={() => setStep({ mode: 'delete', editedSession: session })}
+            />
+          ))}
+        </View>
+      )}
+      {mode === 'create' && (
+        <SessionNameForm
+          otherNames={otherNames}
+          submitLabel="Create"
+          onSubmit={handleCreate}
+          onCancel={showList}
+        />
+      )}
+      {mode === 'rename' && (
+        <SessionNameForm
+          initialName={editedSession.name}
+          otherNames={otherNames}
+          submitLabel="Save"
+          onSubmit={handleRename}
+          onCancel={showList}
+        />
+      )}
+      {mode === 'delete' && (
+        <>
+          <AppText color="muted">
+            {`“${editedSession.name}” holds ${formatCount(editedSession.solveCount, 'solve')}. Deleting it cannot be undone.`}
+          </AppText>
+          <Button variant="danger" label="Delete session" onPress={handleDelete} />
+          <Button variant="secondary" label="Cancel" onPress={showList} />
+        </>
+      )}
+    </BottomSheet>
+  );
+};
+
+export default SessionSheet;
