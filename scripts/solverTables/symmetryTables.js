@@ -1,6 +1,5 @@
+import { SYMMETRY_COUNT } from '../../src/cube/twoPhase/tables';
 import { SYMMETRIES } from './symmetries';
-
-const SYMMETRY_COUNT = SYMMETRIES.length;
 
 /**
  * Returns the conjugate of each value, indexed by value * SYMMETRY_COUNT + symmetry. If a sequence

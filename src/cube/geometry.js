@@ -1,3 +1,5 @@
+import { createRotation } from './drawing/vectors';
+
 // Axes: x points right, y up and z toward the viewer. Cubie coordinates are -1, 0 or 1.
 const X_AXIS = 0;
 const Y_AXIS = 1;
@@ -52,18 +54,7 @@ export const getMoveRotation = ({ family, quarterTurns }) => {
   return { axisIndex, layers, quarterTurns: quarterTurns * direction };
 };
 
-const rotateVector = (vector, { axisIndex, quarterTurns }) => {
-  const cosine = Math.round(Math.cos((quarterTurns * Math.PI) / 2));
-  const sine = Math.round(Math.sin((quarterTurns * Math.PI) / 2));
-  const firstAxis = (axisIndex + 1) % 3;
-  const secondAxis = (axisIndex + 2) % 3;
-  const rotated = [...vector];
-  rotated[firstAxis] = vector[firstAxis] * cosine - vector[secondAxis] * sine;
-  rotated[secondAxis] = vector[firstAxis] * sine + vector[secondAxis] * cosine;
-  return rotated;
-};
-
-const getFaceletKey = (position, normal) => `${position}|${normal}`;
+const getFaceletKey = (position, normal) => [...position, ...normal].map(Math.round).join();
 
 const FACELET_INDEX_BY_KEY = new Map(
   FACELET_GEOMETRY.map(({ position, normal }, index) => [getFaceletKey(position, normal), index]),
@@ -71,10 +62,10 @@ const FACELET_INDEX_BY_KEY = new Map(
 
 /** Returns, for each facelet index, the index that `move` carries that facelet to. */
 export const computeFaceletDestinations = (move) => {
-  const rotation = getMoveRotation(move);
+  const { axisIndex, layers, quarterTurns } = getMoveRotation(move);
+  const rotateVector = createRotation(axisIndex, (quarterTurns * Math.PI) / 2);
   return FACELET_GEOMETRY.map(({ position, normal }, faceletIndex) => {
-    if (!rotation.layers.includes(position[rotation.axisIndex])) return faceletIndex;
-    const key = getFaceletKey(rotateVector(position, rotation), rotateVector(normal, rotation));
-    return FACELET_INDEX_BY_KEY.get(key);
+    if (!layers.includes(position[axisIndex])) return faceletIndex;
+    return FACELET_INDEX_BY_KEY.get(getFaceletKey(rotateVector(position), rotateVector(normal)));
   });
 };

@@ -1,67 +1,72 @@
-import { MOVES, createMoveMask, isCanonicalPair } from './moves';
+// The depth-first search that both phases use. A node has these fields:
+//   corner, edge, slice  the phase's coordinates
+//   remainingLength      the number of moves in which it must reach the goal
+//   parent, moveIndex    the node and the move that led to it
+//   next                 the node below it on the stack; on Hermes, links beat Array's push and pop
+//   cubies               the full state, or null until getNodeCubies needs it
+import { applyMoveToCubies } from './cubieAlgebra';
+import { MOVES } from './moves';
+import { isPruned } from './pruning';
 
 const NODES_PER_BATCH = 128;
-const ALL_MOVES_MASK = createMoveMask(() => true);
-const SUCCESSOR_MASKS = MOVES.map((move) =>
-  createMoveMask((nextMove) => isCanonicalPair(move, nextMove)),
-);
 
-export const hashCoordinates = (phase, corner, edge, slice) => {
-  const symmetry = corner & 15;
-  return (
-    (corner >> 4) * 648391 +
-    (phase.edgeConjugates[edge * 16 + symmetry] ^ phase.sliceConjugates[slice * 16 + symmetry])
-  );
+export const createStartNode = (phase, { cubies, parent, moveIndex }) => ({
+  corner: phase.cornerSymCoordinates[phase.coordinates.corner.encodeCubies(cubies)],
+  edge: phase.coordinates.edge.encodeCubies(cubies),
+  slice: phase.coordinates.slice.encodeCubies(cubies),
+  remainingLength: 0,
+  parent,
+  moveIndex,
+  next: null,
+  cubies,
+});
+
+export const getNodeCubies = (node) => {
+  node.cubies ??= applyMoveToCubies(getNodeCubies(node.parent), node.moveIndex);
+  return node.cubies;
 };
 
-const pushChildren = (stack, node, phase) => {
+export const getNodeMoves = ({ parent, moveIndex }) =>
+  parent ? [...getNodeMoves(parent), MOVES[moveIndex]] : [];
+
+/** Replaces `parent`, the top of the stack, with its unpruned children. Returns the new top. */
+const expandNode = (phase, parent) => {
   const { moveCount, cornerMoves, edgeMoves, sliceMoves } = phase;
-  const remainingLength = node.remainingLength - 1;
-  const pruningTable = phase.pruningTables[remainingLength];
-  const byteMask = pruningTable ? pruningTable.length - 1 : 0;
-  const moveMask = node.parent ? SUCCESSOR_MASKS[node.moveIndex] : ALL_MOVES_MASK;
-  const cornerRow = node.corner * moveCount;
-  const edgeRow = node.edge * moveCount;
-  const sliceRow = node.slice * moveCount;
-  for (let moveIndex = 0; moveIndex < moveCount; moveIndex += 1) {
-    if (!((moveMask >> moveIndex) & 1)) continue;
+  const moveIndexes = phase.successors[parent.moveIndex];
+  const remainingLength = parent.remainingLength - 1;
+  const cornerRow = parent.corner * moveCount;
+  const edgeRow = parent.edge * moveCount;
+  const sliceRow = parent.slice * moveCount;
+  let top = parent.next;
+  for (let index = moveIndexes.length - 1; index >= 0; index -= 1) {
+    const moveIndex = moveIndexes[index];
     const corner = cornerMoves[cornerRow + moveIndex];
     const edge = edgeMoves[edgeRow + moveIndex];
     const slice = sliceMoves[sliceRow + moveIndex];
-    if (pruningTable) {
-      const hash = hashCoordinates(phase, corner, edge, slice);
-      if (!((pruningTable[(hash >> 3) & byteMask] >> (hash & 7)) & 1)) continue;
+    if (!isPruned(phase, remainingLength, corner, edge, slice)) {
+      top = { corner, edge, slice, remainingLength, parent, moveIndex, next: top, cubies: null };
     }
-    stack.push({ corner, edge, slice, remainingLength, moveIndex, parent: node, cubies: null });
   }
+  return top;
 };
 
-export function* searchPhase(phase, root, length, progress) {
-  root.remainingLength = length;
-  const stack = [root];
-  while (stack.length > 0) {
-    const node = stack.pop();
-    if (node.remainingLength > 0) pushChildren(stack, node, phase);
-    else if (node.corner === 0 && node.edge === 0 && node.slice === 0) yield node;
-    progress.nodeCount += 1;
-    if (progress.nodeCount >= NODES_PER_BATCH) {
-      progress.nodeCount = 0;
+/**
+ * Yields each goal node that is exactly `length` moves from `startNode`, and yields null after each
+ * batch of nodes. `counter.nodeCount` is shared, so that many short searches also fill a batch.
+ */
+export function* searchPhase(phase, startNode, length, counter) {
+  let node = { ...startNode, remainingLength: length };
+  while (node) {
+    if (node.remainingLength > 0) {
+      node = expandNode(phase, node);
+    } else {
+      if (node.corner === 0 && node.edge === 0 && node.slice === 0) yield node;
+      node = node.next;
+    }
+    counter.nodeCount += 1;
+    if (counter.nodeCount === NODES_PER_BATCH) {
+      counter.nodeCount = 0;
       yield null;
     }
   }
 }
-
-export const createRootNode = (
-  { coordinates, cornerSymCoordinates },
-  cubies,
-  moveIndex,
-  parent,
-) => ({
-  corner: cornerSymCoordinates[coordinates.corner.encodeCubies(cubies)],
-  edge: coordinates.edge.encodeCubies(cubies),
-  slice: coordinates.slice.encodeCubies(cubies),
-  remainingLength: 0,
-  moveIndex,
-  parent,
-  cubies,
-});

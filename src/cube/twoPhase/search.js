@@ -1,32 +1,22 @@
+// Kociemba's two-phase algorithm; docs/solver.md explains it.
 import { formatSequence } from '../notation';
 import { validateFacelets } from '../validation';
-import { applyMoveToCubies } from './cubieAlgebra';
-import { MOVES } from './moves';
-import { createRootNode, searchPhase } from './phaseSearch';
+import { NO_MOVE_INDEX } from './moves';
+import { createStartNode, getNodeCubies, getNodeMoves, searchPhase } from './phaseSearch';
+import { isPruned } from './pruning';
 import { createVariants } from './variants';
 
+// Beyond this length, trying the next phase 1 solution is faster than searching deeper.
 const MAX_PHASE_2_LENGTH = 12;
 
-const getNodeCubies = (node) => {
-  node.cubies ??= applyMoveToCubies(getNodeCubies(node.parent), node.moveIndex);
-  return node.cubies;
-};
-const getNodeMoves = (node) => {
-  const moves = [];
-  for (let current = node; current.parent; current = current.parent)
-    moves.push(MOVES[current.moveIndex]);
-  return moves.reverse();
-};
-
-function* searchPhase2(phase2, phase1Goal, maxLength, progress) {
-  const root = createRootNode(
-    phase2,
-    getNodeCubies(phase1Goal),
-    phase1Goal.moveIndex,
-    phase1Goal.parent,
-  );
+/** Returns the solved node nearest to `phase1Goal`, or null if none is within `maxLength` moves. */
+function* searchPhase2({ phase2, counter }, phase1Goal, maxLength) {
+  const { parent, moveIndex } = phase1Goal;
+  const cubies = getNodeCubies(phase1Goal);
+  const startNode = createStartNode(phase2, { cubies, parent, moveIndex });
   for (let length = 0; length <= maxLength; length += 1) {
-    for (const goal of searchPhase(phase2, root, length, progress)) {
+    if (isPruned(phase2, length, startNode.corner, startNode.edge, startNode.slice)) continue;
+    for (const goal of searchPhase(phase2, startNode, length, counter)) {
       if (goal) return goal;
       yield;
     }
@@ -34,23 +24,37 @@ function* searchPhase2(phase2, phase1Goal, maxLength, progress) {
   return null;
 }
 
+/** Returns the first solved node whose phase 1 has exactly `length` moves, or null. */
+function* searchPhase1(context, startNode, length) {
+  const maxPhase2Length = Math.min(context.maxLength - length, MAX_PHASE_2_LENGTH);
+  for (const goal of searchPhase(context.phase1, startNode, length, context.counter)) {
+    if (goal) {
+      const solvedNode = yield* searchPhase2(context, goal, maxPhase2Length);
+      if (solvedNode) return solvedNode;
+    } else {
+      yield;
+    }
+  }
+  return null;
+}
+
+/**
+ * Yields between bounded batches of nodes. Returns notation text of at most `maxLength` moves, or
+ * null when no such solution has a phase 2 of at most MAX_PHASE_2_LENGTH moves.
+ */
 export function* searchSolution(facelets, { phase1, phase2 }, maxLength) {
   const fault = validateFacelets(facelets);
   if (fault) throw new RangeError(`facelets must be solvable, got fault ${fault.code}`);
-  const variants = createVariants(facelets);
-  const roots = variants.map(({ cubies }) => createRootNode(phase1, cubies, 0, null));
-  const progress = { nodeCount: 0 };
+
+  const context = { phase1, phase2, maxLength, counter: { nodeCount: 0 } };
+  const variants = createVariants(facelets).map(({ cubies, restoreSolution }) => ({
+    startNode: createStartNode(phase1, { cubies, parent: null, moveIndex: NO_MOVE_INDEX }),
+    restoreSolution,
+  }));
   for (let length = 0; length <= maxLength; length += 1) {
-    const maxPhase2Length = Math.min(maxLength - length, MAX_PHASE_2_LENGTH);
-    for (let index = 0; index < variants.length; index += 1) {
-      for (const phase1Goal of searchPhase(phase1, roots[index], length, progress)) {
-        if (!phase1Goal) {
-          yield;
-          continue;
-        }
-        const goal = yield* searchPhase2(phase2, phase1Goal, maxPhase2Length, progress);
-        if (goal) return formatSequence(variants[index].restoreSolution(getNodeMoves(goal)));
-      }
+    for (const { startNode, restoreSolution } of variants) {
+      const solvedNode = yield* searchPhase1(context, startNode, length);
+      if (solvedNode) return formatSequence(restoreSolution(getNodeMoves(solvedNode)));
     }
   }
   return null;

@@ -3,11 +3,13 @@ import { runInSlices } from './runInSlices';
 import { searchSolution } from './search';
 import { SolverError } from './SolverError';
 
+// Leaves time to report the timeout within the limit of 2 s.
 const SEARCH_TIMEOUT_MS = 1950;
-const MAX_OPTIMAL_LENGTH = 6;
 
 // Deadlines count from the call to solveCube. The first attempt that finds a solution is the last.
-const FIRST_SOLUTION_ATTEMPTS = [
+const ATTEMPTS = [
+  { maxLength: 6, deadlineMs: SEARCH_TIMEOUT_MS, isMinimized: true },
+  { maxLength: 10, deadlineMs: 50, isMinimized: true },
   { maxLength: 21, deadlineMs: 500 },
   { maxLength: 22, deadlineMs: 900 },
   { maxLength: 25, deadlineMs: SEARCH_TIMEOUT_MS },
@@ -21,33 +23,34 @@ function* attemptSearch({ facelets, tables, getElapsedMs }, { maxLength, deadlin
   const search = searchSolution(facelets, tables, maxLength);
   while (getElapsedMs() < deadlineMs) {
     const { done, value } = search.next();
-    if (done) return value;
+    // Yields after the last batch too, or consecutive short searches would share one step.
     yield;
+    if (done) return value;
   }
   return null;
 }
 
-/** Returns the shortest solution of at most `maxLength` moves, or null. */
-function* findOptimalSolution(problem, maxLength) {
-  const solution = yield* attemptSearch(problem, { maxLength, deadlineMs: SEARCH_TIMEOUT_MS });
-  if (solution === null) return null;
-  return (yield* findOptimalSolution(problem, countMoves(solution) - 1)) ?? solution;
+/** Returns the shortest solution found by `deadlineMs`, starting from `solution`. */
+function* minimizeSolution(problem, solution, deadlineMs) {
+  const maxLength = countMoves(solution) - 1;
+  const shorterSolution = yield* attemptSearch(problem, { maxLength, deadlineMs });
+  if (shorterSolution === null) return solution;
+  return yield* minimizeSolution(problem, shorterSolution, deadlineMs);
 }
 
-function* findFirstSolution(problem) {
-  for (const attempt of FIRST_SOLUTION_ATTEMPTS) {
-    const solution = yield* attemptSearch(problem, attempt);
-    if (solution !== null) return solution;
-  }
-  throw new SolverError('timeout', `no solution found within ${SEARCH_TIMEOUT_MS} ms`);
-}
-
-function* findBestSolution(problem) {
-  const solution =
-    (yield* findOptimalSolution(problem, MAX_OPTIMAL_LENGTH)) ??
-    (yield* findFirstSolution(problem));
+function* improveSolution(problem, solution) {
   if (countMoves(solution) <= IMPROVEMENT_ATTEMPT.maxLength) return solution;
   return (yield* attemptSearch(problem, IMPROVEMENT_ATTEMPT)) ?? solution;
+}
+
+function* findSolution(problem) {
+  for (const attempt of ATTEMPTS) {
+    const solution = yield* attemptSearch(problem, attempt);
+    if (solution === null) continue;
+    if (attempt.isMinimized) return yield* minimizeSolution(problem, solution, attempt.deadlineMs);
+    return yield* improveSolution(problem, solution);
+  }
+  throw new SolverError('timeout', `no solution found within ${SEARCH_TIMEOUT_MS} ms`);
 }
 
 /**
@@ -58,5 +61,5 @@ function* findBestSolution(problem) {
 export const solveCube = (facelets, tables, { scheduleTask, getTimeMs, signal }) => {
   const startMs = getTimeMs();
   const problem = { facelets, tables, getElapsedMs: () => getTimeMs() - startMs };
-  return runInSlices(findBestSolution(problem), { scheduleTask, getTimeMs, signal });
+  return runInSlices(findSolution(problem), { scheduleTask, getTimeMs, signal });
 };
