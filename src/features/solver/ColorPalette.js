@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { countFacelets } from '../../cube/faceletEdits';
 import { FACELETS_PER_FACE } from '../../cube/facelets';
