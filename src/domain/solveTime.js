@@ -1,5 +1,5 @@
-const CENTISECOND_MS = 10;
-const PLUS_TWO_MS = 2000;
+export const CENTISECOND_MS = 10;
+export const PLUS_TWO_MS = 2000;
 const CLOCK_TIME_PATTERN = /^(?:(?:(\d{1,2}):)?(\d{1,2}):)?(\d{1,4})(?:[.,](\d{1,3}))?$/;
 const DIGITS_ONLY_PATTERN = /^(\d{0,2}?)(\d{1,2})(\d{2})$/;
 

@@ -1,0 +1,52 @@
+import { detectCsvLayout } from './detectCsvLayout';
+import { parseCsvBatch } from './parseCsvBatch';
+
+const MAX_TITLE_FIELD_COUNT = 2;
+
+// A global replacement with a match on every line takes quadratic time on Hermes.
+const normalizeNewlines = (text) => text.split('\r\n').join('\n').split('\r').join('\n');
+
+const hasText = (field) => field.trim() !== '';
+
+/** False for a blank row, the header, and a title above the header. */
+const isDataRow = (fields, rowNumber, headerRowNumber) => {
+  if (rowNumber > headerRowNumber) return fields.some(hasText);
+  return rowNumber < headerRowNumber && fields.filter(hasText).length > MAX_TITLE_FIELD_COUNT;
+};
+
+const collectRow = (fields, rowNumber, { format, columnIndexes }, collector) => {
+  try {
+    const values = columnIndexes.map((columnIndex) => fields[columnIndex]?.trim() ?? '');
+    const { solve, sessionName = '', isOtherPuzzle } = format.readRow(...values);
+    if (isOtherPuzzle) collector.skipOtherPuzzle(sessionName, 1);
+    else collector.addSolve(solve, sessionName);
+  } catch (error) {
+    collector.skipUnreadableRow(`Row ${rowNumber}`, error);
+  }
+};
+
+/**
+ * Passes every row of `fileText` to `collector`, yields the fraction read, and returns the format.
+ *
+ * A format is `{ timerName, columnNames, readRow, warning? }`. `readRow` takes one value for each
+ * of `columnNames`, and returns `{ solve, sessionName?, isOtherPuzzle? }` or throws a RowError.
+ */
+export function* readCsvExport(fileText, collector) {
+  const text = normalizeNewlines(fileText);
+  const layout = detectCsvLayout(text);
+  let startIndex = 0;
+  let rowNumber = 0;
+
+  while (startIndex < text.length) {
+    yield startIndex / text.length;
+    const { rows, nextIndex } = parseCsvBatch(text, layout.delimiter, startIndex);
+    for (const fields of rows) {
+      rowNumber += 1;
+      if (isDataRow(fields, rowNumber, layout.headerRowNumber)) {
+        collectRow(fields, rowNumber, layout, collector);
+      }
+    }
+    startIndex = nextIndex;
+  }
+  return layout.format;
+}
