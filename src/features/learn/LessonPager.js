@@ -8,6 +8,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useDispatch } from '../../contexts/StoreContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
+import { describeLessonPosition } from '../../utils/lessonDescriptions';
 import { tw } from '../../utils/tw';
 import LessonOutlineSheet from './LessonOutlineSheet';
 import SubstepPage from './SubstepPage';
@@ -30,8 +31,8 @@ const LessonPager = ({ lesson, onFinish }) => {
   const { substeps } = lesson;
   const currentSubstep = substeps[substepIndex];
   const isLastSubstep = substepIndex === substeps.length - 1;
-  const position = `${substepIndex + 1} of ${substeps.length}`;
-  useAnnouncement([`Step ${position}`, currentSubstep.title]);
+  const position = describeLessonPosition(lesson, { substepIndex });
+  useAnnouncement([position, currentSubstep.title]);
 
   const completeSubstep = () => {
     triggerHaptic('selection');
@@ -60,7 +61,7 @@ const LessonPager = ({ lesson, onFinish }) => {
   return (
     <Screen
       title={currentSubstep.title}
-      subtitle={`${position} · ${lesson.title}`}
+      subtitle={`Lesson ${lesson.order} · ${position}`}
       headerActions={
         <IconButton
           icon="format-list-numbered"

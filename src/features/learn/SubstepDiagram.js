@@ -28,7 +28,14 @@ const SubstepDiagram = ({ substep }) => {
         {isNet ? (
           <CubeNet facelets={facelets} width={NET_WIDTH} />
         ) : (
-          <CubeDiagram facelets={facelets} view={diagram} size={DIAGRAM_SIZE} arrows={arrows} />
+          <View style={tw`items-center gap-0.5`}>
+            <CubeDiagram facelets={facelets} view={diagram} size={DIAGRAM_SIZE} arrows={arrows} />
+            {diagram === 'top' && (
+              <AppText aria-hidden variant="caption" color="muted">
+                Front
+              </AppText>
+            )}
+          </View>
         )}
         <NotationText text={diagramCaption} style={tw`shrink text-[14px] leading-[20px]`} />
       </View>

@@ -30,6 +30,6 @@ describe('Learn tab', () => {
   it('opens a later lesson before the earlier ones are complete', async () => {
     await renderLearnTab();
     await pressButton(/^Lesson 9:/);
-    expect(screen.getByRole('heading', { name: 'The Aa-perm' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Find the headlights' })).toBeOnTheScreen();
   });
 });
