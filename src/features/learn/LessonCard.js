@@ -7,6 +7,7 @@ import LessonResumeBadge from '../../components/LessonResumeBadge';
 import { applyNotation, SOLVED_FACELETS } from '../../cube/facelets';
 import { isLessonCompleted } from '../../domain/lessonProgress';
 import { dimForStage } from '../../domain/stageMasks';
+import { LESSON_QUIZ_PASS_SCORE } from '../../domain/xp';
 import { describeLessonPosition } from '../../utils/lessonDescriptions';
 import { tw } from '../../utils/tw';
 
@@ -18,7 +19,7 @@ const getCoverFacelets = ({ setup, stageId }) =>
 const LessonCard = ({ lesson, progress, isNext, onPress }) => {
   const isCompleted = isLessonCompleted(progress);
   const detail = isCompleted
-    ? `Quiz ${progress.quizBest} of ${lesson.quiz.length}`
+    ? `Quiz score ${progress.quizBest} of ${lesson.quiz.length}`
     : describeLessonPosition(lesson, progress);
   const labelParts = [
     `Lesson ${lesson.order}: ${lesson.title}`,
@@ -45,7 +46,10 @@ const LessonCard = ({ lesson, progress, isNext, onPress }) => {
         </AppText>
         {isNext && <LessonResumeBadge lesson={lesson} progress={progress} />}
         {!isNext && progress && (
-          <AppText variant="caption" color={isCompleted ? 'success' : 'foreground'}>
+          <AppText
+            variant="caption"
+            color={progress.quizBest >= LESSON_QUIZ_PASS_SCORE ? 'success' : 'foreground'}
+          >
             {detail}
           </AppText>
         )}

@@ -18,7 +18,7 @@ describe('Learn tab', () => {
 
   it('marks a finished lesson as complete, with its best quiz score', async () => {
     await renderLearnTab([FINISH_FIRST_LESSON]);
-    const name = 'Lesson 1: Meet the cube. Complete. Quiz 4 of 5';
+    const name = 'Lesson 1: Meet the cube. Complete. Quiz score 4 of 5';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 

@@ -25,6 +25,9 @@ const renderResult = async (correctCount) => {
 
 const getHeading = (name) => screen.getByRole('heading', { name });
 
+// Keeps the frame loop of a started turn from advancing between assertions.
+jest.useFakeTimers();
+
 describe('lesson pages', () => {
   it('moves the pager to the following page on Next', async () => {
     await renderLesson();
