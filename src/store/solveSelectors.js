@@ -18,8 +18,6 @@ export const selectActiveChunks = (state) => state.solves[state.timer.activeSess
 
 export const selectActiveSession = ({ timer }) => getTimerSession(timer, timer.activeSessionId);
 
-export const selectActiveSolveCount = createSelector([selectActiveChunks], countItems);
-
 export const selectStoredSolveCount = createSelector([selectChunksBySession], countStoredSolves);
 
 /** Returns `[{ id, name, solveCount }]` in creation order. */
