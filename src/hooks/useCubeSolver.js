@@ -3,12 +3,7 @@ import { formatSequence, invertSequence, parseSequence } from '../cube/notation'
 import { generateRandomFacelets } from '../cube/scramble';
 import { solveCube } from '../cube/twoPhase/solveCube';
 import { decodeTables } from '../cube/twoPhase/tables';
-
-// Bounds the wait for an idle period, so that a running animation cannot starve the search.
-const IDLE_TIMEOUT_MS = 16;
-
-const scheduleTask = (callback) => requestIdleCallback(callback, { timeout: IDLE_TIMEOUT_MS });
-const getTimeMs = () => performance.now();
+import { idleScheduler } from '../utils/idleScheduler';
 
 const createCubeSolver = (readSolverTableBytes) => {
   let tablesPromise = null;
@@ -24,7 +19,7 @@ const createCubeSolver = (readSolverTableBytes) => {
   };
 
   const solveFacelets = async (facelets, signal) =>
-    solveCube(facelets, await loadTables(), { scheduleTask, getTimeMs, signal });
+    solveCube(facelets, await loadTables(), { ...idleScheduler, signal });
 
   const generateStateScramble = async (signal) => {
     const facelets = generateRandomFacelets(Math.random);

@@ -1,40 +1,21 @@
-import { useServices } from '../../contexts/ServicesContext';
-import { useStore } from '../../contexts/StoreContext';
-import { useToast } from '../../contexts/ToastContext';
+import ShareFileRow from '../../components/ShareFileRow';
 import { formatBackup } from '../../store/persistence/backup';
 import { selectLocalDate } from '../../store/selectors';
-import BusyRow from './BusyRow';
 
-const BackupRow = () => {
-  const store = useStore();
-  const { files } = useServices();
-  const showToast = useToast();
+const createBackupFile = (state) => ({
+  name: `quarterturn-backup-${selectLocalDate(state)}.json`,
+  text: formatBackup(state, new Date().toISOString()),
+  mimeType: 'application/json',
+});
 
-  const shareBackup = async () => {
-    const state = store.getState();
-    try {
-      await files.shareTextFile({
-        name: `quarterturn-backup-${selectLocalDate(state)}.json`,
-        text: formatBackup(state, new Date().toISOString()),
-        mimeType: 'application/json',
-      });
-    } catch {
-      showToast({
-        title: 'Couldn’t create the backup',
-        message: 'Free up some storage and try again.',
-        tone: 'danger',
-      });
-    }
-  };
-
-  return (
-    <BusyRow
-      icon="tray-arrow-up"
-      title="Back up progress"
-      description="Save everything to one file"
-      runTask={shareBackup}
-    />
-  );
-};
+const BackupRow = () => (
+  <ShareFileRow
+    icon="tray-arrow-up"
+    title="Back up progress"
+    description="Save everything to one file"
+    failureTitle="Couldn’t create the backup"
+    createFile={createBackupFile}
+  />
+);
 
 export default BackupRow;

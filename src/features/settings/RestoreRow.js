@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import BottomSheet from '../../components/BottomSheet';
+import BusyRow from '../../components/BusyRow';
 import Notice from '../../components/Notice';
 import { useServices } from '../../contexts/ServicesContext';
 import { BackupError, readBackupFile } from '../../store/persistence/backup';
-import BusyRow from './BusyRow';
 import RestoreSheet from './RestoreSheet';
 
 const READ_FAILURE_MESSAGE = 'The file couldn’t be opened. Save it to this phone and try again.';

@@ -1,3 +1,4 @@
+import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import BackupRow from './BackupRow';
@@ -8,7 +9,7 @@ import SettingSwitch from './SettingSwitch';
 import SpeedSetting from './SpeedSetting';
 import ThemeSection from './ThemeSection';
 
-const SettingsScreen = () => (
+const SettingsScreen = ({ navigation }) => (
   <Screen title="Settings">
     <PremiumSection />
     <ThemeSection />
@@ -36,6 +37,12 @@ const SettingsScreen = () => (
       />
     </Section>
     <Section title="Your data">
+      <ListRow
+        icon="swap-vertical"
+        title="Import and export"
+        description="Move times between timers"
+        onPress={() => navigation.navigate('Import')}
+      />
       <BackupRow />
       <RestoreRow />
       <ResetRow />

@@ -35,7 +35,11 @@ const ThemeSection = () => {
         <View style={tw`h-36`}>
           <CubeViewer facelets={PREVIEW_FACELETS} theme={previewTheme} />
         </View>
-        <View role="radiogroup" aria-label="Cube theme" style={tw`flex-row flex-wrap justify-center`}>
+        <View
+          role="radiogroup"
+          aria-label="Cube theme"
+          style={tw`flex-row flex-wrap justify-center`}
+        >
           {CUBE_THEMES.map((theme) => (
             <ThemeOption
               key={theme.id}

@@ -1,1 +1,3 @@
-export const TRANSFER_ROUTES = [];
+import ImportScreen from './ImportScreen';
+
+export const TRANSFER_ROUTES = [{ name: 'Import', component: ImportScreen }];

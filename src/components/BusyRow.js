@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import ListRow from '../../components/ListRow';
-import { COLORS } from '../../utils/tw';
+import { COLORS } from '../utils/tw';
+import ListRow from './ListRow';
 
 /** A row that shows a spinner, and ignores presses, until `runTask()` resolves. */
 const BusyRow = ({ runTask, ...rowProps }) => {
