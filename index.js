@@ -2,7 +2,7 @@ import { registerRootComponent, requireNativeModule } from 'expo';
 import appConfig from './app.json';
 import App from './src/App';
 import { createApiClient } from './src/services/apiClient';
-import { startCrashReporting } from './src/services/crashReporting';
+import { reportRenderError, startCrashReporting } from './src/services/crashReporting';
 import { deviceServices } from './src/services/deviceServices';
 import EmptyAdBanner from './src/services/EmptyAdBanner';
 import { createStoreBilling } from './src/services/storeBilling';
@@ -17,6 +17,7 @@ const services = {
   api: createApiClient(process.env.EXPO_PUBLIC_API_URL),
   billing: createStoreBilling(requireNativeModule('StoreBilling')),
   AdBanner: EmptyAdBanner,
+  reportRenderError,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -36,7 +36,7 @@ const App = ({ services, navigationRef }) => {
     <GestureHandlerRootView style={tw`flex-1 bg-background`}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <ErrorBoundary>
+        <ErrorBoundary onError={services.reportRenderError}>
           <ServicesContext value={services}>
             <ToastProvider>
               <StoreProvider>

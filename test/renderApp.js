@@ -1,17 +1,14 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import BlankAdBanner from '../dev/BlankAdBanner';
 import App from '../src/App';
 import { deviceServices } from '../src/services/deviceServices';
 import { createPremiumServices } from './premiumServices';
-
-const SOLVER_TABLES_PATH = path.join(__dirname, '../assets/solver-tables.bin');
+import { readSolverTableBytes } from './readSolverTableBytes';
 
 const createTestServices = () => ({
   ...deviceServices,
-  readSolverTableBytes: async () => new Uint8Array(await readFile(SOLVER_TABLES_PATH)),
+  readSolverTableBytes,
   files: { pickFile: jest.fn(), shareTextFile: jest.fn() },
   ...createPremiumServices(),
   AdBanner: BlankAdBanner,

@@ -4,6 +4,7 @@ import { createDevServices } from '../devServices';
 import { browserFiles } from './browserFiles';
 import { browserTokenStore } from './browserTokenStore';
 import { fetchSolverTableBytes } from './fetchSolverTableBytes';
+import { preventGhostClicks } from './preventGhostClicks';
 import ScrollViewPager from './ScrollViewPager';
 import { showCheckoutDialog } from './showCheckoutDialog';
 
@@ -21,4 +22,5 @@ const services = {
   }),
 };
 
+preventGhostClicks();
 registerRootComponent(() => <App services={services} />);

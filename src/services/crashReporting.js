@@ -40,3 +40,6 @@ export const startCrashReporting = ({ dsn, release }) => {
     beforeSend: (event) => (event.exception ? redactEvent(event) : null),
   });
 };
+
+/** An error that reaches the error boundary never reaches Sentry's global handler. */
+export const reportRenderError = (error) => Sentry.captureException(error);
