@@ -7,7 +7,7 @@ import { EDGE_FACELET_INDEXES, findPiece } from '../../../cube/pieces';
 const EDGE_FACELETS = EDGE_FACELET_INDEXES.flat();
 const EDGE_COORDINATE_COUNT = EDGE_FACELETS.length;
 const PAIR_COORDINATE_COUNT = EDGE_COORDINATE_COUNT ** 2;
-// Covers 11,377 of the 190,080 crosses, so that building it on first use drops no frames.
+// Covers 11,377 of the 190,080 crosses. A deeper table costs more to build than its searches save.
 const PRUNING_DEPTH = 4;
 
 /** In order of preference among crosses of equal length: B is the hardest face to turn. */
