@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CubePlayer from '../../components/CubePlayer';
 import Notice from '../../components/Notice';
+import LockedScreen from '../../components/LockedScreen';
 import Screen from '../../components/Screen';
 import { parseSequence } from '../../cube/notation';
 import { getDimmedCaseFacelets } from '../../domain/algorithmFigures';
@@ -16,7 +17,6 @@ import { tw } from '../../utils/tw';
 import { CATEGORIES } from './categories';
 import { getSetupNotation } from './drill';
 import FavoriteButton from './FavoriteButton';
-import LockedScreen from './LockedScreen';
 import MoveChunks from './MoveChunks';
 import PracticeBar from './PracticeBar';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import Screen from './Screen';
 
 /** Replaces a premium screen on the free tier, as when the entitlement lapses while it is open. */
 const LockedScreen = ({ title, message, upgradeReason }) => {
