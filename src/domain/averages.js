@@ -1,7 +1,8 @@
 // Every function takes solves oldest first and returns milliseconds: Infinity for a DNF result,
 // null when there are too few solves.
-import { computeRollingAverages, getTrimCount } from './rollingAverages';
+import { computeLowestAverage, getTrimCount } from './rollingAverages';
 import { getEffectiveTimeMs, roundToCentisecond } from './solveTime';
+import { trimExtremes } from './trimExtremes';
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
@@ -14,7 +15,7 @@ export const computeBestTime = (solves) =>
 
 /** Returns the lowest trimmed average of `windowSize` consecutive solves. */
 export const computeBestAverage = (solves, windowSize) =>
-  computeRollingAverages(solves.map(getEffectiveTimeMs), windowSize).reduce(getLowerTime, null);
+  computeLowestAverage(solves.map(getEffectiveTimeMs), windowSize);
 
 /** Returns the trimmed average of the newest `windowSize` solves. */
 export const computeAverage = (solves, windowSize) =>
@@ -29,14 +30,10 @@ export const computeMean = (solves) => {
 /** Returns the sample standard deviation of the non-DNF solves that remain after trimming. */
 export const computeStandardDeviation = (solves) => {
   const trimCount = getTrimCount(solves.length);
-  const timesMs = solves
-    .map(getEffectiveTimeMs)
-    .filter(Number.isFinite)
-    .sort((firstMs, secondMs) => firstMs - secondMs)
-    .slice(trimCount, solves.length - trimCount);
+  const timesMs = trimExtremes(solves.map(getEffectiveTimeMs), trimCount).filter(Number.isFinite);
   if (timesMs.length < 2) return null;
 
   const meanMs = sumValues(timesMs) / timesMs.length;
-  const squaredErrorSum = sumValues(timesMs.map((timeMs) => (timeMs - meanMs) ** 2));
+  const squaredErrorSum = timesMs.reduce((sum, timeMs) => sum + (timeMs - meanMs) ** 2, 0);
   return roundToCentisecond(Math.sqrt(squaredErrorSum / (timesMs.length - 1)));
 };

@@ -1,4 +1,5 @@
 import { roundToCentisecond } from './solveTime';
+import { replaceSortedValue } from './sortedWindow';
 
 // Stands for a DNF inside sums, where Infinity could not be subtracted again. It exceeds the sum of
 // any window of real times, and a window of 9,000 DNFs still sums to a safe integer.
@@ -7,56 +8,77 @@ const DNF_SENTINEL_MS = 1e12;
 /** Returns how many results an average of `solveCount` drops on each side: 5%, rounded up. */
 export const getTrimCount = (solveCount) => Math.ceil(solveCount / 20);
 
-const findSortedIndex = (sortedValues, value) => {
-  let lowIndex = 0;
-  let highIndex = sortedValues.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    if (sortedValues[middleIndex] < value) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
+/** Drops only the best and the worst time; for so few, a scan is faster than a sorted window. */
+const forEachShortWindow = (timesMs, windowSize, onWindow) => {
+  for (let lastIndex = windowSize - 1; lastIndex < timesMs.length; lastIndex += 1) {
+    let sumMs = 0;
+    let bestMs = DNF_SENTINEL_MS;
+    let worstMs = 0;
+    for (let index = lastIndex - windowSize + 1; index <= lastIndex; index += 1) {
+      const timeMs = timesMs[index];
+      sumMs += timeMs;
+      if (timeMs < bestMs) bestMs = timeMs;
+      if (timeMs > worstMs) worstMs = timeMs;
+    }
+    onWindow(sumMs - bestMs - worstMs, lastIndex);
   }
-  return lowIndex;
 };
 
-/** Replaces `oldValue` with `newValue` in place, keeping `sortedValues` in ascending order. */
-const replaceSortedValue = (sortedValues, oldValue, newValue) => {
-  const lastIndex = sortedValues.length - 1;
-  let index = findSortedIndex(sortedValues, oldValue);
-  for (; index < lastIndex && sortedValues[index + 1] < newValue; index += 1) {
-    sortedValues[index] = sortedValues[index + 1];
+const forEachLongWindow = (timesMs, windowSize, onWindow) => {
+  const trimCount = getTrimCount(windowSize);
+  // The window starts as zeros, which the first `windowSize` times replace.
+  const sortedWindow = new Float64Array(windowSize);
+  let sumMs = 0;
+
+  for (let index = 0; index < timesMs.length; index += 1) {
+    const removedMs = index < windowSize ? 0 : timesMs[index - windowSize];
+    replaceSortedValue(sortedWindow, windowSize, removedMs, timesMs[index]);
+    sumMs += timesMs[index] - removedMs;
+
+    if (index >= windowSize - 1) {
+      let trimmedSumMs = sumMs;
+      for (let offset = 0; offset < trimCount; offset += 1) {
+        trimmedSumMs -= sortedWindow[offset] + sortedWindow[windowSize - 1 - offset];
+      }
+      onWindow(trimmedSumMs, index);
+    }
   }
-  for (; index > 0 && sortedValues[index - 1] > newValue; index -= 1) {
-    sortedValues[index] = sortedValues[index - 1];
-  }
-  sortedValues[index] = newValue;
 };
+
+/** Calls `onWindow(trimmedSumMs, lastIndex)` for every `windowSize` consecutive `timesMs`. */
+const forEachWindow = (timesMs, windowSize, onWindow) => {
+  if (!Number.isInteger(windowSize) || windowSize < 3) {
+    throw new RangeError(`windowSize must be an integer of at least 3, got ${windowSize}`);
+  }
+  const finiteTimesMs = timesMs.map((timeMs) =>
+    timeMs < DNF_SENTINEL_MS ? timeMs : DNF_SENTINEL_MS,
+  );
+  if (getTrimCount(windowSize) === 1) forEachShortWindow(finiteTimesMs, windowSize, onWindow);
+  else forEachLongWindow(finiteTimesMs, windowSize, onWindow);
+};
+
+const convertSumToAverage = (trimmedSumMs, windowSize) =>
+  trimmedSumMs >= DNF_SENTINEL_MS
+    ? Infinity
+    : roundToCentisecond(trimmedSumMs / (windowSize - 2 * getTrimCount(windowSize)));
 
 /**
  * Returns, for each index of the effective times `timesMs`, the trimmed average of the
  * `windowSize` times that end there: null until the window is full, Infinity for a DNF average.
  */
 export const computeRollingAverages = (timesMs, windowSize) => {
-  if (!Number.isInteger(windowSize) || windowSize < 3) {
-    throw new RangeError(`windowSize must be an integer of at least 3, got ${windowSize}`);
-  }
-  const trimCount = getTrimCount(windowSize);
-  const ringBuffer = new Array(windowSize).fill(0);
-  const sortedWindow = new Array(windowSize).fill(0);
-  let windowSumMs = 0;
-
-  return timesMs.map((timeMs, index) => {
-    const addedMs = timeMs === Infinity ? DNF_SENTINEL_MS : timeMs;
-    const removedMs = ringBuffer[index % windowSize];
-    ringBuffer[index % windowSize] = addedMs;
-    replaceSortedValue(sortedWindow, removedMs, addedMs);
-    windowSumMs += addedMs - removedMs;
-    if (index < windowSize - 1) return null;
-
-    let trimmedSumMs = windowSumMs;
-    for (let offset = 0; offset < trimCount; offset += 1) {
-      trimmedSumMs -= sortedWindow[offset] + sortedWindow[windowSize - 1 - offset];
-    }
-    if (trimmedSumMs >= DNF_SENTINEL_MS) return Infinity;
-    return roundToCentisecond(trimmedSumMs / (windowSize - 2 * trimCount));
+  const averagesMs = timesMs.map(() => null);
+  forEachWindow(timesMs, windowSize, (trimmedSumMs, lastIndex) => {
+    averagesMs[lastIndex] = convertSumToAverage(trimmedSumMs, windowSize);
   });
+  return averagesMs;
+};
+
+/** Returns the lowest rolling average of `timesMs`; null when there are too few times. */
+export const computeLowestAverage = (timesMs, windowSize) => {
+  let lowestSumMs = Infinity;
+  forEachWindow(timesMs, windowSize, (trimmedSumMs) => {
+    if (trimmedSumMs < lowestSumMs) lowestSumMs = trimmedSumMs;
+  });
+  return timesMs.length < windowSize ? null : convertSumToAverage(lowestSumMs, windowSize);
 };

@@ -1,11 +1,6 @@
 import { createSelector, weakMapMemoize } from 'reselect';
-import {
-  computeAverage,
-  computeBestAverage,
-  computeMean,
-  computeStandardDeviation,
-  getLowerTime,
-} from '../../domain/averages';
+import { computeMean, computeStandardDeviation, getLowerTime } from '../../domain/averages';
+import { computeLowestAverage } from '../../domain/rollingAverages';
 import { getEffectiveTimeMs } from '../../domain/solveTime';
 import { getNewestItems } from '../../store/chunkedList';
 import {
@@ -15,10 +10,17 @@ import {
   selectVisibleSolves,
 } from '../../store/solveSelectors';
 
-/** Returns the fewest chunks before `chunkIndex` that hold `solveCount` solves, or all of them. */
-const getPrecedingChunks = (chunks, chunkIndex, solveCount) => {
+const getChunkTimesMs = weakMapMemoize((chunk) => chunk.map(getEffectiveTimeMs));
+
+/** Returns the active session as a chunked list of effective times. */
+const selectTimeChunks = createSelector([selectActiveChunks], (chunks) =>
+  chunks.map((chunk) => getChunkTimesMs(chunk)),
+);
+
+/** Returns the fewest chunks before `chunkIndex` that hold `timeCount` times, or all of them. */
+const getPrecedingChunks = (chunks, chunkIndex, timeCount) => {
   let startIndex = chunkIndex;
-  for (let count = 0; startIndex > 0 && count < solveCount; count += chunks[startIndex].length) {
+  for (let count = 0; startIndex > 0 && count < timeCount; count += chunks[startIndex].length) {
     startIndex -= 1;
   }
   return chunks.slice(startIndex, chunkIndex);
@@ -26,7 +28,7 @@ const getPrecedingChunks = (chunks, chunkIndex, solveCount) => {
 
 // Cached by chunk identity, so a change recomputes only the windows that overlap its chunk.
 const computeChunkBestAverage = weakMapMemoize((windowSize, chunk, ...precedingChunks) =>
-  computeBestAverage(getNewestItems(precedingChunks, windowSize - 1).concat(chunk), windowSize),
+  computeLowestAverage(getNewestItems(precedingChunks, windowSize - 1).concat(chunk), windowSize),
 );
 
 const computeSessionBestAverage = (chunks, windowSize) =>
@@ -42,7 +44,7 @@ const computeSessionBestAverage = (chunks, windowSize) =>
 
 const computeAverageStatistic = (chunks, windowSize) => ({
   label: `Ao${windowSize}`,
-  currentMs: computeAverage(getNewestItems(chunks, windowSize), windowSize),
+  currentMs: computeLowestAverage(getNewestItems(chunks, windowSize), windowSize),
   bestMs: computeSessionBestAverage(chunks, windowSize),
 });
 
@@ -54,7 +56,7 @@ export const selectNewestSolve = createSelector(
 
 /** Returns `{ single, ao5, ao12 }` of the active session, each `{ label, currentMs, bestMs }`. */
 export const selectBasicStatistics = createSelector(
-  [selectActiveChunks, selectNewestSolve, selectBestTimeMs],
+  [selectTimeChunks, selectNewestSolve, selectBestTimeMs],
   (chunks, newestSolve, bestMs) => ({
     single: { label: 'Single', currentMs: newestSolve && getEffectiveTimeMs(newestSolve), bestMs },
     ao5: computeAverageStatistic(chunks, 5),
@@ -64,7 +66,7 @@ export const selectBasicStatistics = createSelector(
 
 /** Returns the premium statistics of the active session. */
 export const selectExtendedStatistics = createSelector(
-  [selectActiveChunks, selectVisibleSolves],
+  [selectTimeChunks, selectVisibleSolves],
   (chunks, solves) => ({
     ao50: computeAverageStatistic(chunks, 50),
     ao100: computeAverageStatistic(chunks, 100),
