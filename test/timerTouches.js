@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const HOLD_MS = 400;
 
+// Synchronous, so that no animation frame of the running timer can occur outside `act`.
 const fireTouchEvent = (eventName, timestamp) =>
-  fireEventAsync(
+  fireEvent(
     screen.getByRole('button', { name: /^(Start (timer|inspection|solve)|Stop timer)$/ }),
     eventName,
     { nativeEvent: { timestamp } },
@@ -15,13 +16,14 @@ export const releasePad = (timestampMs) => fireTouchEvent('responderRelease', ti
 
 export const cancelPadTouch = () => fireTouchEvent('responderTerminate');
 
-export const touchPad = async (pressTimestampMs, releaseTimestampMs = pressTimestampMs) => {
-  await pressPad(pressTimestampMs);
-  await releasePad(releaseTimestampMs);
+export const touchPad = (pressTimestampMs, releaseTimestampMs = pressTimestampMs) => {
+  pressPad(pressTimestampMs);
+  releasePad(releaseTimestampMs);
 };
 
 /** Times one solve of `timeMs` on the visible TimerPad, with inspection off. */
 export const timeSolve = async (timeMs) => {
-  await touchPad(0, HOLD_MS);
-  await touchPad(HOLD_MS + timeMs);
+  touchPad(0, HOLD_MS);
+  touchPad(HOLD_MS + timeMs);
+  await act(async () => {});
 };
