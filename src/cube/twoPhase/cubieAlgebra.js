@@ -6,9 +6,10 @@ import {
 import { SOLVED_FACELETS, applySequence } from '../facelets';
 import { MOVES } from './moves';
 
-const MOVE_CUBIES = MOVES.map((move) =>
-  convertFaceletsToCubies(applySequence(SOLVED_FACELETS, [move])),
-);
+export const getSequenceCubies = (moves) =>
+  convertFaceletsToCubies(applySequence(SOLVED_FACELETS, moves));
+
+const MOVE_CUBIES = MOVES.map((move) => getSequenceCubies([move]));
 
 const multiplyOrbits = (first, second, orientationCount) => {
   const pieceCount = first.permutation.length;
@@ -23,10 +24,14 @@ const multiplyOrbits = (first, second, orientationCount) => {
   return { permutation, orientation };
 };
 
-export const applyMoveToCubies = ({ corners, edges }, moveIndex) => ({
-  corners: multiplyOrbits(corners, MOVE_CUBIES[moveIndex].corners, CORNER_ORIENTATION_COUNT),
-  edges: multiplyOrbits(edges, MOVE_CUBIES[moveIndex].edges, EDGE_ORIENTATION_COUNT),
+/** Returns the state that the moves of `first`, followed by those of `second`, produce. */
+export const multiplyCubies = (first, second) => ({
+  corners: multiplyOrbits(first.corners, second.corners, CORNER_ORIENTATION_COUNT),
+  edges: multiplyOrbits(first.edges, second.edges, EDGE_ORIENTATION_COUNT),
 });
+
+export const applyMoveToCubies = (cubies, moveIndex) =>
+  multiplyCubies(cubies, MOVE_CUBIES[moveIndex]);
 
 const invertOrbit = ({ permutation, orientation }, orientationCount) => {
   const positions = permutation.map((_, piece) => permutation.indexOf(piece));

@@ -3,22 +3,23 @@
 //   remainingLength      the number of moves in which it must reach the goal
 //   parent, moveIndex    the node and the move that led to it
 //   next                 the node below it on the stack; on Hermes, links beat Array's push and pop
-//   cubies               the full state, or null until getNodeCubies needs it
+//   cubies               its state without the pre-move, or null until getNodeCubies needs it
 import { applyMoveToCubies } from './cubieAlgebra';
 import { MOVES } from './moves';
 import { isPruned } from './pruning';
 
 const NODES_PER_BATCH = 128;
 
-export const createStartNode = (phase, { cubies, parent, moveIndex }) => ({
+/** Returns a node that has the coordinates of `cubies` and continues `path`. */
+export const createStartNode = (phase, cubies, path) => ({
   corner: phase.cornerSymCoordinates[phase.coordinates.corner.encodeCubies(cubies)],
   edge: phase.coordinates.edge.encodeCubies(cubies),
   slice: phase.coordinates.slice.encodeCubies(cubies),
   remainingLength: 0,
-  parent,
-  moveIndex,
+  parent: path.parent,
+  moveIndex: path.moveIndex,
   next: null,
-  cubies,
+  cubies: path.cubies,
 });
 
 export const getNodeCubies = (node) => {

@@ -1,7 +1,7 @@
 import { SolverError } from './SolverError';
 
 // A slice can overrun this by one step of the task, and must stay under 8 ms.
-const SLICE_DURATION_MS = 5;
+const SLICE_DURATION_MS = 4;
 
 const advanceTask = (task, getTimeMs) => {
   const sliceEndMs = getTimeMs() + SLICE_DURATION_MS;

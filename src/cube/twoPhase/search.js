@@ -1,21 +1,21 @@
 // Kociemba's two-phase algorithm; docs/solver.md explains it.
-import { formatSequence } from '../notation';
+import { formatSequence, simplifySequence } from '../notation';
 import { validateFacelets } from '../validation';
-import { NO_MOVE_INDEX } from './moves';
+import { multiplyCubies } from './cubieAlgebra';
 import { createStartNode, getNodeCubies, getNodeMoves, searchPhase } from './phaseSearch';
 import { isPruned } from './pruning';
-import { createVariants } from './variants';
+import { createRoots } from './roots';
 
 // Beyond this length, trying the next phase 1 solution is faster than searching deeper.
 const MAX_PHASE_2_LENGTH = 12;
 
-/** Returns the solved node nearest to `phase1Goal`, or null if none is within `maxLength` moves. */
-function* searchPhase2({ phase2, counter }, phase1Goal, maxLength) {
-  const { parent, moveIndex } = phase1Goal;
-  const cubies = getNodeCubies(phase1Goal);
-  const startNode = createStartNode(phase2, { cubies, parent, moveIndex });
+const isNodePruned = (phase, length, { corner, edge, slice }) =>
+  isPruned(phase, length, corner, edge, slice);
+
+/** Returns the solved node nearest to `startNode`, or null if none is within `maxLength` moves. */
+function* searchPhase2({ phase2, counter }, startNode, maxLength) {
   for (let length = 0; length <= maxLength; length += 1) {
-    if (isPruned(phase2, length, startNode.corner, startNode.edge, startNode.slice)) continue;
+    if (isNodePruned(phase2, length, startNode)) continue;
     for (const goal of searchPhase(phase2, startNode, length, counter)) {
       if (goal) return goal;
       yield;
@@ -24,13 +24,23 @@ function* searchPhase2({ phase2, counter }, phase1Goal, maxLength) {
   return null;
 }
 
-/** Returns the first solved node whose phase 1 has exactly `length` moves, or null. */
-function* searchPhase1(context, startNode, length) {
-  const maxPhase2Length = Math.min(context.maxLength - length, MAX_PHASE_2_LENGTH);
+/** Tries phase 2 after `phase1Goal` with each of `preMoves`. Returns a whole solution or null. */
+function* completeSolution(context, phase1Goal, preMoves, maxPhase2Length) {
+  for (const preMove of preMoves) {
+    const cubies = multiplyCubies(preMove.cubies, getNodeCubies(phase1Goal));
+    const startNode = createStartNode(context.phase2, cubies, phase1Goal);
+    const solvedNode = yield* searchPhase2(context, startNode, maxPhase2Length);
+    if (solvedNode) return simplifySequence([...getNodeMoves(solvedNode), ...preMove.moves]);
+  }
+  return null;
+}
+
+/** Returns the moves of a solution whose phase 1 has exactly `length` moves, or null. */
+function* searchPhase1(context, { startNode, preMoves }, length, maxPhase2Length) {
   for (const goal of searchPhase(context.phase1, startNode, length, context.counter)) {
     if (goal) {
-      const solvedNode = yield* searchPhase2(context, goal, maxPhase2Length);
-      if (solvedNode) return solvedNode;
+      const moves = yield* completeSolution(context, goal, preMoves, maxPhase2Length);
+      if (moves) return moves;
     } else {
       yield;
     }
@@ -46,15 +56,16 @@ export function* searchSolution(facelets, { phase1, phase2 }, maxLength) {
   const fault = validateFacelets(facelets);
   if (fault) throw new RangeError(`facelets must be solvable, got fault ${fault.code}`);
 
-  const context = { phase1, phase2, maxLength, counter: { nodeCount: 0 } };
-  const variants = createVariants(facelets).map(({ cubies, restoreSolution }) => ({
-    startNode: createStartNode(phase1, { cubies, parent: null, moveIndex: NO_MOVE_INDEX }),
-    restoreSolution,
-  }));
-  for (let length = 0; length <= maxLength; length += 1) {
-    for (const { startNode, restoreSolution } of variants) {
-      const solvedNode = yield* searchPhase1(context, startNode, length);
-      if (solvedNode) return formatSequence(restoreSolution(getNodeMoves(solvedNode)));
+  const context = { phase1, phase2, counter: { nodeCount: 0 } };
+  const roots = createRoots(facelets, phase1);
+  // `depth` counts the pre-move and the moves of phase 1.
+  for (let depth = 0; depth <= maxLength; depth += 1) {
+    const maxPhase2Length = Math.min(maxLength - depth, MAX_PHASE_2_LENGTH);
+    for (const root of roots) {
+      const length = depth - root.preMoveLength;
+      if (length < 0 || isNodePruned(phase1, length, root.startNode)) continue;
+      const moves = yield* searchPhase1(context, root, length, maxPhase2Length);
+      if (moves) return formatSequence(root.restoreSolution(moves));
     }
   }
   return null;

@@ -18,15 +18,15 @@ const startTask = (stepCount, signal) => {
 };
 
 describe('runInSlices', () => {
-  it('ends a slice after 5 ms', () => {
+  it('ends a slice after 4 ms', () => {
     const { runNextSlice, getTimeMs } = startTask(100);
     runNextSlice();
 
-    expect(getTimeMs()).toBe(5);
+    expect(getTimeMs()).toBe(4);
   });
 
   it('resolves to the result of a task that spans slices', async () => {
-    const { resultPromise, runNextSlice } = startTask(8);
+    const { resultPromise, runNextSlice } = startTask(6);
     runNextSlice();
     runNextSlice();
 
@@ -41,6 +41,6 @@ describe('runInSlices', () => {
     runNextSlice();
 
     await expect(resultPromise).rejects.toMatchObject({ code: 'cancelled' });
-    expect(getTimeMs()).toBe(5);
+    expect(getTimeMs()).toBe(4);
   });
 });
