@@ -1,3 +1,4 @@
+import { getCenterColor } from '../facelets';
 import { FACELET_GEOMETRY } from '../geometry';
 import { CELL_SIZE, addFlatFace, createFlatFrame } from './net';
 import { createPathBatch } from './paths';
@@ -7,13 +8,14 @@ const VIEW_BOX = '-220 -220 440 440';
 const SIDE_CELL_DEPTH = 60;
 const SIDE_CELL_OFFSET = 91;
 const LETTER_AXES = createFlatFrame(0, 0, 80);
+const LETTER_AXES_UNDER_ARROWS = createFlatFrame(0, 0, 55);
 const SIDE_CELL = { ...FACE_CELLS[0], column: 0, row: 0 };
 // Keeps an arrow clear of the letters at both of its ends.
-const ARROW_INSET = 28;
-const ARROW_HEAD_LENGTH = 24;
-const ARROW_HEAD_HALF_WIDTH = 13;
-const ARROW_WIDTH = 13;
-const ARROW_CASING_WIDTH = 26;
+const ARROW_INSET = 22;
+const ARROW_HEAD_LENGTH = 19;
+const ARROW_HEAD_HALF_WIDTH = 10;
+const ARROW_WIDTH = 9;
+const ARROW_CASING_WIDTH = 19;
 
 const SIDE_FACELETS = FACELET_GEOMETRY.flatMap(({ position, normal }, faceletIndex) => {
   if (position[1] !== 1 || normal[1] !== 0) return [];
@@ -40,11 +42,12 @@ const traceArrow = ([fromIndex, toIndex]) => {
   return `M${formatPoint(ARROW_INSET, 0)}L${tip}L${leftBarb}L${rightBarb}L${tip}`;
 };
 
-const createArrowPaths = (arrows) => {
+/** The casing, in `faceColor`, separates an arrow from the gaps that it crosses. */
+const createArrowPaths = (arrows, faceColor) => {
   if (arrows.length === 0) return [];
   const pathData = arrows.map(traceArrow).join('');
   return [
-    { paint: 'U', pathData, strokeWidth: ARROW_CASING_WIDTH },
+    { paint: faceColor, pathData, strokeWidth: ARROW_CASING_WIDTH },
     { paint: 'letter', pathData, strokeWidth: ARROW_WIDTH },
   ];
 };
@@ -55,9 +58,11 @@ const createArrowPaths = (arrows) => {
  */
 export const drawTopView = (facelets, arrows = []) => {
   const batch = createPathBatch();
-  addFlatFace(batch, facelets, 'U', createFlatFrame(0, 0), LETTER_AXES);
+  const letterAxes = arrows.length > 0 ? LETTER_AXES_UNDER_ARROWS : LETTER_AXES;
+  addFlatFace(batch, facelets, 'U', createFlatFrame(0, 0), letterAxes);
   SIDE_FACELETS.forEach(({ faceletIndex, frame }) =>
     batch.addFacelet(facelets[faceletIndex], SIDE_CELL, frame, LETTER_AXES),
   );
-  return { viewBox: VIEW_BOX, paths: [...batch.getPaths(), ...createArrowPaths(arrows)] };
+  const arrowPaths = createArrowPaths(arrows, getCenterColor(facelets, 'U').toUpperCase());
+  return { viewBox: VIEW_BOX, paths: [...batch.getPaths(), ...arrowPaths] };
 };

@@ -13,10 +13,10 @@ import { tw } from '../../utils/tw';
 import { ENTRY_ORDER, NAME_BY_FACE, getAdjacentFace, getNextFace } from './entryFaces';
 
 const COMPACT_FACE_SIZE = 44;
-const REGULAR_FACE_SIZE = 54;
+const REGULAR_FACE_SIZE = 52;
 
 const describeFaceHold = (face) =>
-  `${formatColorName(face)} centre facing you, ${COLOR_NAME_BY_FACE[getAdjacentFace(face, 'top')]} on top`;
+  `${formatColorName(face)} centre\nfacing you,\n${COLOR_NAME_BY_FACE[getAdjacentFace(face, 'top')]} on top`;
 
 const countUnsetFacelets = (facelets, face) =>
   countFacelets(getFaceFacelets(facelets, face), UNSET_FACELET);
@@ -39,7 +39,8 @@ const NetFaceButton = ({ facelets, face, size, isSelected, onPress }) => {
 
 /** The net, where a tap selects a face, beside how to hold the cube for the selected face. */
 const FaceSelector = ({ facelets, selectedFace, onSelect }) => {
-  const faceSize = useIsCompact() ? COMPACT_FACE_SIZE : REGULAR_FACE_SIZE;
+  const isCompact = useIsCompact();
+  const faceSize = isCompact ? COMPACT_FACE_SIZE : REGULAR_FACE_SIZE;
   const nextColor = countUnsetFacelets(facelets, selectedFace) === 0 ? 'primary' : 'foreground';
 
   const selectFace = (face) => {
@@ -48,7 +49,7 @@ const FaceSelector = ({ facelets, selectedFace, onSelect }) => {
   };
 
   return (
-    <View style={tw`flex-row gap-2`}>
+    <View style={tw.style('flex-row', isCompact ? 'gap-2' : 'gap-4 pt-2')}>
       <View role="radiogroup" aria-label="Face">
         <View aria-hidden>
           <CubeNet facelets={facelets} width={faceSize * NET_COLUMN_COUNT} />
@@ -70,7 +71,7 @@ const FaceSelector = ({ facelets, selectedFace, onSelect }) => {
             {NAME_BY_FACE[selectedFace]} face
           </AppText>
           <AppText variant="label" style={tw`text-[14px] leading-[19px]`}>
-            {describeFaceHold(selectedFace).replace(', ', ',\n')}
+            {describeFaceHold(selectedFace)}
           </AppText>
         </View>
         <Touchable
