@@ -16,7 +16,6 @@ export const useCameraGesture = (restingCamera) => {
       setAdjustedCamera((camera) => getNextCamera(camera ?? restingCamera));
 
     const pan = Gesture.Pan()
-      .withTestId('cube-pan')
       .runOnJS(true)
       .minDistance(PAN_MIN_DISTANCE)
       .averageTouches(true)
@@ -30,7 +29,6 @@ export const useCameraGesture = (restingCamera) => {
         ),
       );
     const pinch = Gesture.Pinch()
-      .withTestId('cube-pinch')
       .runOnJS(true)
       .onChange(({ scaleChange }) => updateCamera((camera) => zoomCamera(camera, scaleChange)));
     const doubleTap = Gesture.Tap()
