@@ -22,21 +22,27 @@ const listDistinctRotations = (facelets, face) =>
       rotations.findIndex((other) => other.facelets === rotation.facelets) === index,
   );
 
-const hasPossiblePieces = (facelets, faceIndex) =>
-  POSITIONS_BY_LAST_FACE[faceIndex].every((faceletIndexes) =>
-    findPiece(SOLVED_FACELETS, getPieceColors(facelets, faceletIndexes)),
-  );
+/** Identifies each piece that `faceIndex` completes by its lowest home index; null if impossible. */
+const identifyPieces = (facelets, faceIndex) =>
+  POSITIONS_BY_LAST_FACE[faceIndex].map((faceletIndexes) => {
+    const homeIndexes = findPiece(SOLVED_FACELETS, getPieceColors(facelets, faceletIndexes));
+    return homeIndexes && Math.min(...homeIndexes);
+  });
 
-/** Backtracks over the 4^6 face rotations and yields each distinct valid state. */
-function* searchFaceRotations(facelets, faceIndex = 0, faceRotations = []) {
+/**
+ * Yields each distinct valid state among the 4^6 face rotations. It backtracks at the first
+ * impossible or repeated piece.
+ */
+function* searchFaceRotations(facelets, faceIndex = 0, faceRotations = [], pieceIds = []) {
   if (faceIndex === FACES.length) {
     if (validateFacelets(facelets) === null) yield { facelets, faceRotations };
     return;
   }
   for (const rotation of listDistinctRotations(facelets, FACES[faceIndex])) {
-    if (hasPossiblePieces(rotation.facelets, faceIndex)) {
-      const nextRotations = [...faceRotations, ...rotation.faceRotations];
-      yield* searchFaceRotations(rotation.facelets, faceIndex + 1, nextRotations);
+    const nextIds = pieceIds.concat(identifyPieces(rotation.facelets, faceIndex));
+    if (!nextIds.includes(null) && new Set(nextIds).size === nextIds.length) {
+      const nextRotations = faceRotations.concat(rotation.faceRotations);
+      yield* searchFaceRotations(rotation.facelets, faceIndex + 1, nextRotations, nextIds);
     }
   }
 }
