@@ -17,8 +17,9 @@ export const SpeedLabel = ({ value }) => (
 const SpeedSlider = ({ value, onChange, isLabelHidden = false, style }) => (
   <View style={[tw`flex-row items-center gap-2`, style]}>
     <Slider
-      aria-label="Animation speed"
-      aria-valuetext={`${value} times normal speed`}
+      // Slider passes its props straight to a native view, which does not read aria-* props.
+      accessibilityLabel="Animation speed"
+      accessibilityValue={{ text: `${value} times normal speed` }}
       minimumValue={MIN_SPEED}
       maximumValue={MAX_SPEED}
       step={SPEED_STEP}

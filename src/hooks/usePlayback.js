@@ -105,5 +105,6 @@ export const usePlayback = ({
     pausePlayback: () => setState((current) => queueSteps(current, 0)),
     queueStep: (offset) => setState((current) => queueSteps(current, offset)),
     showMove,
+    showStep: (index) => setState((current) => jumpToStep(current, index)),
   };
 };
