@@ -25,44 +25,53 @@ const findMissingColumns = (line, format) => {
   return format.columnNames.filter((_, index) => columnIndexes[index] === -1);
 };
 
-const detectHeaderLayout = (lines) => {
-  for (const [lineIndex, line] of lines.entries()) {
-    const format = FORMATS_WITH_HEADER.find((each) => findMissingColumns(line, each).length === 0);
-    if (format) {
-      // Twisty Timer's header has commas whatever delimiter its rows have.
-      const rowText = format === TWISTY_BACKUP ? lines.slice(lineIndex + 1).join('') : '';
-      const [delimiter] = DELIMITER_PATTERN.exec(rowText) ?? DELIMITER_PATTERN.exec(line);
-      const columnIndexes = findColumnIndexes(line, format);
-      return { format, delimiter, columnIndexes, headerRowNumber: lineIndex + 1 };
-    }
-  }
-  return null;
+const createHeaderLayout = (format, lines, headerIndex) => {
+  const header = lines[headerIndex];
+  // Twisty Timer's header has commas whatever delimiter its rows have.
+  const rowText = format === TWISTY_BACKUP ? lines.slice(headerIndex + 1).join('') : '';
+  const [delimiter] = DELIMITER_PATTERN.exec(rowText) ?? DELIMITER_PATTERN.exec(header);
+  return {
+    format,
+    delimiter,
+    columnIndexes: findColumnIndexes(header, format),
+    headerRowNumber: headerIndex + 1,
+    maxFieldCount: header.split(DELIMITER_PATTERN).length + format.columnNames.length - 1,
+  };
 };
 
-const detectHeaderlessLayout = (sample) => {
-  const match = TWISTY_EXTERNAL_ROW_PATTERN.exec(sample);
-  if (!match) return null;
-  const columnIndexes = [...TWISTY_EXTERNAL.columnNames.keys()];
-  return { format: TWISTY_EXTERNAL, delimiter: match[1], columnIndexes, headerRowNumber: 0 };
-};
+const createHeaderlessLayout = (format, delimiter) => ({
+  format,
+  delimiter,
+  columnIndexes: [...format.columnNames.keys()],
+  headerRowNumber: 0,
+  maxFieldCount: Infinity,
+});
 
-const describeUnknownLayout = (lines) => {
+const assertNoPartialHeader = (lines) => {
   const missingNames = lines
     .flatMap((line) => FORMATS_WITH_HEADER.map((format) => findMissingColumns(line, format)))
     .find((names) => names.length === 1);
-  return missingNames
-    ? `This file has no “${missingNames[0]}” column. ${ORIGINAL_FILE_ADVICE}`
-    : UNKNOWN_FORMAT_MESSAGE;
+  if (missingNames) {
+    throw new ImportError(`This file has no “${missingNames[0]}” column. ${ORIGINAL_FILE_ADVICE}`);
+  }
 };
 
 /**
- * Returns `{ format, delimiter, columnIndexes, headerRowNumber }`, or throws an ImportError.
- * `headerRowNumber` counts from 1, and is 0 for a format without a header.
+ * Returns `{ format, delimiter, columnIndexes, headerRowNumber, maxFieldCount }`, or throws an
+ * ImportError. `headerRowNumber` counts from 1, and is 0 for a format without a header. A row with
+ * more than `maxFieldCount` fields could hold a second solve.
  */
 export const detectCsvLayout = (text) => {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const lines = sample.split('\n');
-  const layout = detectHeaderLayout(lines) ?? detectHeaderlessLayout(sample);
-  if (!layout) throw new ImportError(describeUnknownLayout(lines));
-  return layout;
+  for (const [lineIndex, line] of lines.entries()) {
+    const isMatch = (format) => findMissingColumns(line, format).length === 0;
+    const format = FORMATS_WITH_HEADER.find(isMatch);
+    if (format) return createHeaderLayout(format, lines, lineIndex);
+  }
+  assertNoPartialHeader(lines);
+
+  const rowMatch = TWISTY_EXTERNAL_ROW_PATTERN.exec(sample);
+  if (!rowMatch) throw new ImportError(UNKNOWN_FORMAT_MESSAGE);
+  return createHeaderlessLayout(TWISTY_EXTERNAL, rowMatch[1]);
 };

@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 
 const BATCH_LENGTH = 16_000;
-const MAX_BATCH_LENGTH = 4 * BATCH_LENGTH;
 const QUOTED_FIELD_PATTERN = /^"(.*)"$/;
 
 // Without `newline`, Papa Parse guesses it with a replacement that takes quadratic time on Hermes.
@@ -18,25 +17,25 @@ const splitIgnoringQuotes = (line, delimiter) => {
 };
 
 /**
- * Parses about `length` characters of whole rows from `startIndex`, and returns `{ rows, nextIndex }`.
+ * Parses whole rows from `startIndex`, at least one, and returns `{ rows, nextIndex }`.
  *
  * Twisty Timer and csTimer leave quotes in comments unescaped, which would join the following rows
- * to the comment. So a line with a malformed quote is split at every delimiter, and ends the batch.
+ * to the comment. So a line with a malformed quote is split at every delimiter instead.
  */
-export const parseCsvBatch = (text, delimiter, startIndex, length = BATCH_LENGTH) => {
-  const endIndex = findLineEnd(text, startIndex + length);
-  const batchText = text.slice(startIndex, endIndex);
-  const { data: rows, errors } = parseCsv(`${batchText}\n`, { delimiter });
-  if (errors.length === 0) return { rows: rows.slice(0, -1), nextIndex: endIndex + 1 };
-
-  const [{ code, row: rowIndex, index: fieldStartIndex }] = errors;
-  const mayEndInsideField = code === 'MissingQuotes' && endIndex < text.length;
-  if (mayEndInsideField && length < MAX_BATCH_LENGTH) {
-    return parseCsvBatch(text, delimiter, startIndex, 2 * length);
+export const parseCsvBatch = (text, delimiter, startIndex) => {
+  const batchText = `${text.slice(startIndex, findLineEnd(text, startIndex + BATCH_LENGTH))}\n`;
+  const { data: rows, errors } = parseCsv(batchText, { delimiter });
+  if (errors.length === 0) {
+    return { rows: rows.slice(0, -1), nextIndex: startIndex + batchText.length };
   }
 
-  const lineStartIndex = batchText.lastIndexOf('\n', fieldStartIndex - 1) + 1;
-  const lineEndIndex = findLineEnd(batchText, fieldStartIndex);
-  const fields = splitIgnoringQuotes(batchText.slice(lineStartIndex, lineEndIndex), delimiter);
-  return { rows: [...rows.slice(0, rowIndex), fields], nextIndex: startIndex + lineEndIndex + 1 };
+  // The end of the batch may have cut a multiline field, so the failed row starts the next batch.
+  const validRowCount = errors[0].row;
+  if (validRowCount > 0) {
+    const { data, meta } = parseCsv(batchText, { delimiter, preview: validRowCount });
+    return { rows: data, nextIndex: startIndex + meta.cursor };
+  }
+
+  const line = batchText.slice(0, findLineEnd(batchText, 0));
+  return { rows: [splitIgnoringQuotes(line, delimiter)], nextIndex: startIndex + line.length + 1 };
 };

@@ -1,11 +1,12 @@
-import { compareByDate } from './compareByDate';
 import { createSolveCollector } from './createSolveCollector';
 import { ImportError } from './errors';
 import { readCsTimerJson } from './formats/csTimerJson';
 import { MAX_IMPORTED_NAME_LENGTH } from './limits';
 import { readCsvExport } from './readCsvExport';
+import { sortByDate } from './sortByDate';
 
 const JSON_START_PATTERN = /^\s*\{/;
+const BYTE_ORDER_MARK = '\uFEFF';
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const ENCODING_WARNING =
   'Some letters in the session names can’t be read. To keep them, save the file as CSV UTF-8.';
@@ -23,7 +24,7 @@ const assertPlainText = (text) => {
 const completeSession = ({ name, solves }, { timerName }) => ({
   name: name.slice(0, MAX_IMPORTED_NAME_LENGTH) || timerName,
   isUnnamed: name === '',
-  solves: solves.sort(compareByDate),
+  solves: sortByDate(solves),
 });
 
 const listWarnings = (sessions, format) => {
@@ -32,7 +33,8 @@ const listWarnings = (sessions, format) => {
 };
 
 /** Does the work of parseTimerExport in short steps, and yields the fraction that is done. */
-export function* parseTimerExportInSteps(text) {
+export function* parseTimerExportInSteps(fileText) {
+  const text = fileText.startsWith(BYTE_ORDER_MARK) ? fileText.slice(1) : fileText;
   assertPlainText(text);
   const collector = createSolveCollector();
   const readExport = JSON_START_PATTERN.test(text) ? readCsTimerJson : readCsvExport;
@@ -41,7 +43,7 @@ export function* parseTimerExportInSteps(text) {
   const { sessions, ...skipped } = collector.getResult();
   if (sessions.length === 0 && skipped.unreadableRowCount > 0) {
     const [{ location, reason }] = skipped.unreadableRows;
-    throw new ImportError(`No 3×3 solve could be read. ${location}: ${reason}`);
+    throw new ImportError(`No 3×3 solve could be read.\n${location}: ${reason}`);
   }
   return {
     timerName: format.timerName,

@@ -1,7 +1,7 @@
 import { getStoredSolveLimit } from '../freeTier';
-import { compareByDate } from './compareByDate';
 import { indexSessionsBySolve, removeDuplicates } from './duplicates';
 import { MAX_STORED_SOLVE_COUNT } from './limits';
+import { sortByDate } from './sortByDate';
 
 const ID_COUNTER_LENGTH = 6;
 
@@ -54,7 +54,7 @@ export const keepNewestSolves = (plans, capacity) => {
 
   const takeNewest = (solves) => solves.slice(Math.max(0, solves.length - capacity));
   const candidates = plans.flatMap(({ newSolves }) => takeNewest(newSolves));
-  const keptSolves = new Set(takeNewest(candidates.sort(compareByDate)));
+  const keptSolves = new Set(takeNewest(sortByDate(candidates)));
   return plans.map((plan) => ({
     ...plan,
     newSolves: plan.newSolves.filter((solve) => keptSolves.has(solve)),

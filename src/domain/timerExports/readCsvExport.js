@@ -1,4 +1,5 @@
 import { detectCsvLayout } from './detectCsvLayout';
+import { createFieldError, RowError } from './errors';
 import { parseCsvBatch } from './parseCsvBatch';
 
 const MAX_TITLE_FIELD_COUNT = 2;
@@ -14,10 +15,19 @@ const isDataRow = (fields, rowNumber, headerRowNumber) => {
   return rowNumber < headerRowNumber && fields.filter(hasText).length > MAX_TITLE_FIELD_COUNT;
 };
 
-const collectRow = (fields, rowNumber, { format, columnIndexes }, collector) => {
+const readFields = (fields, { format, delimiter, columnIndexes, maxFieldCount }) => {
+  if (fields.length === 1) {
+    throw createFieldError('text', fields[0], `is not divided into columns by “${delimiter}”.`);
+  }
+  if (fields.length > maxFieldCount) {
+    throw new RowError('It has more columns than the header. Put each solve on a row of its own.');
+  }
+  return format.readRow(...columnIndexes.map((columnIndex) => fields[columnIndex]?.trim() ?? ''));
+};
+
+const collectRow = (fields, rowNumber, layout, collector) => {
   try {
-    const values = columnIndexes.map((columnIndex) => fields[columnIndex]?.trim() ?? '');
-    const { solve, sessionName = '', isOtherPuzzle } = format.readRow(...values);
+    const { solve, sessionName = '', isOtherPuzzle } = readFields(fields, layout);
     if (isOtherPuzzle) collector.skipOtherPuzzle(sessionName, 1);
     else collector.addSolve(solve, sessionName);
   } catch (error) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import { useSelector } from '../../contexts/StoreContext';
@@ -14,18 +15,19 @@ import { selectStoredSolveCount } from '../../store/solveSelectors';
 import { formatCount, formatNumber } from '../../utils/formatCount';
 import { tw } from '../../utils/tw';
 
-const describeLimit = (capacity, isPremium) => {
-  const remainder = capacity === 0 ? 'it is full' : `there is room for ${formatNumber(capacity)}`;
+const describeLimit = (storedSolveCount, isPremium) => {
+  const usage = storedSolveCount === 0 ? '' : ` You have ${formatNumber(storedSolveCount)}.`;
   return isPremium
-    ? `Quarterturn holds ${formatNumber(MAX_STORED_SOLVE_COUNT)} solves, and ${remainder}. Choose fewer sessions, or delete one in History.`
-    : `The free version holds ${FREE_STORED_SOLVE_COUNT} solves, and ${remainder}.`;
+    ? `Quarterturn holds ${formatNumber(MAX_STORED_SOLVE_COUNT)} solves.${usage} Choose fewer sessions, or delete one in History.`
+    : `The free version keeps ${FREE_STORED_SOLVE_COUNT} solves.${usage}`;
 };
 
 /** Offers to import the selected `plans`, or says which limit they exceed. */
 const ImportActions = ({ plans, onImport }) => {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
-  const capacity = getImportCapacity(useSelector(selectStoredSolveCount), isPremium);
+  const storedSolveCount = useSelector(selectStoredSolveCount);
+  const capacity = getImportCapacity(storedSolveCount, isPremium);
   const solveCount = countNewSolves(plans);
 
   if (solveCount === 0) return <Button disabled label="Choose a session" />;
@@ -40,9 +42,11 @@ const ImportActions = ({ plans, onImport }) => {
 
   return (
     <>
-      <AppText variant="caption" style={tw`text-center`}>
-        {describeLimit(capacity, isPremium)}
-      </AppText>
+      <View style={tw`-mx-4 -mt-2 border-t border-border px-4 pt-2`}>
+        <AppText variant="caption" style={tw`text-center`}>
+          {describeLimit(storedSolveCount, isPremium)}
+        </AppText>
+      </View>
       {!isPremium && (
         <Button
           icon="crown"

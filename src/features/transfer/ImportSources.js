@@ -20,7 +20,7 @@ const ImportSources = () => (
         <View style={tw`flex-1 gap-0.5`}>
           <AppText variant="heading">Bring your times</AppText>
           <AppText variant="caption" color="muted">
-            You see a preview first. No solve is removed or added twice.
+            Export them from your timer, then choose that file.
           </AppText>
         </View>
       </View>

@@ -17,8 +17,7 @@ const NO_SESSIONS_MESSAGE =
 const decodeJson = (value) => {
   if (typeof value !== 'string') return value;
   try {
-    // trim() also removes a byte-order mark.
-    return JSON.parse(value.trim());
+    return JSON.parse(value);
   } catch {
     throw new ImportError(DAMAGED_FILE_MESSAGE);
   }

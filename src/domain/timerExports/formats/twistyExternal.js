@@ -10,7 +10,7 @@ const PENALTY_BY_CODE = new Map([
 
 /** Matches a line that starts with a time, a scramble and a date; group 1 is the delimiter. */
 export const TWISTY_EXTERNAL_ROW_PATTERN =
-  /^[\uFEFF" ]*\d[\d:.,]*[" ]*([,;\t|])[^,;\t|\n]*\1[" ]*\d+[-/.]\d+[-/.]\d/m;
+  /^[" ]*\d[\d:.,]*[" ]*([,;\t|])[^,;\t|\n]*\1[" ]*\d+[-/.]\d+[-/.]\d/m;
 
 export const TWISTY_EXTERNAL = {
   timerName: 'Twisty Timer',
