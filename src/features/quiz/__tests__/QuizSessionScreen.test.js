@@ -16,7 +16,7 @@ const renderSession = (category = 'concepts') =>
 const playSession = (correctCount) =>
   answerQuiz(QUIZ_QUESTIONS, { questionCount: 10, correctCount });
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 describe('quiz question', () => {
   it('disables Next question until the question is answered', async () => {
@@ -77,7 +77,6 @@ describe('quiz question', () => {
   });
 
   it('plays a Sequence Match question automatically', async () => {
-    jest.useFakeTimers();
     await renderSession('sequence_match');
 
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
