@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useDispatch, useSelector } from '../../contexts/StoreContext';
+import { canUseSolutionMethod } from '../../domain/freeTier';
+import { useIsPremium } from '../../hooks/useIsPremium';
+import { selectSolver } from '../../store/selectors';
+
+export const FASTEST_METHOD_ID = 'fastest';
+
+/**
+ * The stored method and step of the Solution screen. While the screen stays open, a method resumes
+ * at the step where it was left.
+ */
+export const useSolutionMethod = () => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const isPremium = useIsPremium();
+  const stored = useSelector(selectSolver);
+  const stepIndexByMethodIdRef = useRef({});
+
+  // The stored method is locked when premium has lapsed since it was selected.
+  const { methodId, stepIndex } = canUseSolutionMethod(stored.methodId, isPremium)
+    ? { methodId: stored.methodId ?? FASTEST_METHOD_ID, stepIndex: stored.stepIndex }
+    : { methodId: FASTEST_METHOD_ID, stepIndex: 0 };
+
+  const selectMethod = (nextMethodId) => {
+    if (!canUseSolutionMethod(nextMethodId, isPremium)) {
+      navigation.navigate('Upgrade', { reason: 'cfop' });
+      return;
+    }
+    stepIndexByMethodIdRef.current[methodId] = stepIndex;
+    dispatch({
+      type: 'solutionStepChanged',
+      methodId: nextMethodId,
+      stepIndex: stepIndexByMethodIdRef.current[nextMethodId] ?? 0,
+    });
+  };
+
+  const changeStep = (nextStepIndex) =>
+    dispatch({ type: 'solutionStepChanged', methodId, stepIndex: nextStepIndex });
+
+  return { methodId, stepIndex, selectMethod, changeStep };
+};
