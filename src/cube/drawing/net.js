@@ -24,9 +24,10 @@ export const createFlatFrame = (x, y, cellWidth = CELL_SIZE, cellHeight = cellWi
   down: [0, cellHeight, 0],
 });
 
-export const addFlatFace = (batch, facelets, face, frame, letterAxes) => {
+export const addFlatFace = (batch, facelets, face, frame, faceStyle = {}) => {
+  const { letterAxes = frame, bodyPaint = 'body' } = faceStyle;
   const firstIndex = getFirstFaceletIndex(face);
-  batch.addShape('body', FLAT_BODY_SHAPE, frame);
+  batch.addShape(bodyPaint, FLAT_BODY_SHAPE, frame);
   FACE_CELLS.forEach((cell, cellIndex) =>
     batch.addFacelet(facelets[firstIndex + cellIndex], cell, frame, letterAxes),
   );

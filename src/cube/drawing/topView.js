@@ -1,4 +1,3 @@
-import { getCenterColor } from '../facelets';
 import { FACELET_GEOMETRY } from '../geometry';
 import { CELL_SIZE, addFlatFace, createFlatFrame } from './net';
 import { createPathBatch } from './paths';
@@ -8,14 +7,15 @@ const VIEW_BOX = '-220 -220 440 440';
 const SIDE_CELL_DEPTH = 60;
 const SIDE_CELL_OFFSET = 91;
 const LETTER_AXES = createFlatFrame(0, 0, 80);
-const LETTER_AXES_UNDER_ARROWS = createFlatFrame(0, 0, 55);
+const FACE_STYLE = { letterAxes: LETTER_AXES };
+// Dark gaps and full-size letters would be mistaken for arrows in a list row.
+const FACE_STYLE_UNDER_ARROWS = { letterAxes: createFlatFrame(0, 0, 55), bodyPaint: 'U' };
 const SIDE_CELL = { ...FACE_CELLS[0], column: 0, row: 0 };
 // Keeps an arrow clear of the letters at both of its ends.
 const ARROW_INSET = 22;
 const ARROW_HEAD_LENGTH = 19;
 const ARROW_HEAD_HALF_WIDTH = 10;
 const ARROW_WIDTH = 9;
-const ARROW_CASING_WIDTH = 19;
 
 const SIDE_FACELETS = FACELET_GEOMETRY.flatMap(({ position, normal }, faceletIndex) => {
   if (position[1] !== 1 || normal[1] !== 0) return [];
@@ -42,15 +42,11 @@ const traceArrow = ([fromIndex, toIndex]) => {
   return `M${formatPoint(ARROW_INSET, 0)}L${tip}L${leftBarb}L${rightBarb}L${tip}`;
 };
 
-/** The casing, in `faceColor`, separates an arrow from the gaps that it crosses. */
-const createArrowPaths = (arrows, faceColor) => {
-  if (arrows.length === 0) return [];
-  const pathData = arrows.map(traceArrow).join('');
-  return [
-    { paint: faceColor, pathData, strokeWidth: ARROW_CASING_WIDTH },
-    { paint: 'letter', pathData, strokeWidth: ARROW_WIDTH },
-  ];
-};
+const createArrowPath = (arrows) => ({
+  paint: 'letter',
+  pathData: arrows.map(traceArrow).join(''),
+  strokeWidth: ARROW_WIDTH,
+});
 
 /**
  * Returns a drawing of the U face with the 12 side facelets of its layer. `arrows` are
@@ -58,11 +54,12 @@ const createArrowPaths = (arrows, faceColor) => {
  */
 export const drawTopView = (facelets, arrows = []) => {
   const batch = createPathBatch();
-  const letterAxes = arrows.length > 0 ? LETTER_AXES_UNDER_ARROWS : LETTER_AXES;
-  addFlatFace(batch, facelets, 'U', createFlatFrame(0, 0), letterAxes);
+  const hasArrows = arrows.length > 0;
+  const faceStyle = hasArrows ? FACE_STYLE_UNDER_ARROWS : FACE_STYLE;
+  addFlatFace(batch, facelets, 'U', createFlatFrame(0, 0), faceStyle);
   SIDE_FACELETS.forEach(({ faceletIndex, frame }) =>
     batch.addFacelet(facelets[faceletIndex], SIDE_CELL, frame, LETTER_AXES),
   );
-  const arrowPaths = createArrowPaths(arrows, getCenterColor(facelets, 'U').toUpperCase());
+  const arrowPaths = hasArrows ? [createArrowPath(arrows)] : [];
   return { viewBox: VIEW_BOX, paths: [...batch.getPaths(), ...arrowPaths] };
 };
