@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import { useHaptics } from '../../hooks/useHaptics';
 import { formatCount } from '../../utils/formatCount';
@@ -11,7 +12,6 @@ import EntryStatus from './EntryStatus';
 import FaceEditor from './FaceEditor';
 import FaceSelector from './FaceSelector';
 import FaultSheet from './FaultSheet';
-import LastSolutionRow from './LastSolutionRow';
 import { useCubeDraft } from './useCubeDraft';
 import { useEntryCheck } from './useEntryCheck';
 import { useSolverActions } from './useSolverActions';
@@ -53,7 +53,7 @@ const SolverButtons = ({ solver, check }) => (
   </View>
 );
 
-const EnterCubeScreen = () => {
+const EnterCubeScreen = ({ navigation }) => {
   const [face, setFace] = useState(ENTRY_ORDER[0]);
   const triggerHaptic = useHaptics();
   const draft = useCubeDraft();
@@ -78,7 +78,13 @@ const EnterCubeScreen = () => {
         onChange={(facelets) => draft.changeDraft({ facelets })}
       />
       <EntryStatus draft={draft} check={check} solver={solver} />
-      {!solver.hasSolution && <LastSolutionRow />}
+      {solver.hasLastRun && !solver.hasSolution && (
+        <ListRow
+          icon="history"
+          title="Reopen last solution"
+          onPress={() => navigation.navigate('Solution')}
+        />
+      )}
       {check.isSheetOpen && (
         <FaultSheet
           fault={check.fault}

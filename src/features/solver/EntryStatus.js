@@ -68,6 +68,7 @@ const EntryStatus = ({ draft, check, solver }) => {
     );
   }
   if (draft.scramble) return <ScrambleCard scramble={draft.scramble} />;
+  if (solver.hasLastRun) return null;
   return (
     <AppText variant="caption" color="muted" style={tw`text-center`}>
       Pick a colour, then tap the stickers that have it.

@@ -20,7 +20,8 @@ export const useSolverActions = ({ facelets, changeDraft }) => {
   const { solveFacelets, generateStateScramble } = useCubeSolver();
   const { runTask, ...taskState } = useSolverTask(facelets);
   const remainingRunCount = useSelector(selectRemainingRunCount);
-  const hasSolution = useSelector(selectLastSolverRun)?.start === facelets;
+  const lastRun = useSelector(selectLastSolverRun);
+  const hasSolution = lastRun?.start === facelets;
 
   const recordSolution = (solution) => {
     const moveCount = parseSequence(solution).length;
@@ -37,5 +38,12 @@ export const useSolverActions = ({ facelets, changeDraft }) => {
 
   const randomizeDraft = () => runTask('random', generateStateScramble, changeDraft);
 
-  return { ...taskState, remainingRunCount, hasSolution, openSolution, randomizeDraft };
+  return {
+    ...taskState,
+    remainingRunCount,
+    hasLastRun: lastRun !== null,
+    hasSolution,
+    openSolution,
+    randomizeDraft,
+  };
 };
