@@ -4,6 +4,7 @@ import { useIsCompact } from '../hooks/useIsCompact';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
 import Badge from './Badge';
+import Headline from './Headline';
 import ProgressRing from './ProgressRing';
 import UnlockedBadges from './UnlockedBadges';
 
@@ -15,7 +16,7 @@ const QuizResult = ({ title, message, correctCount, questionCount, xpGained, ach
 
   return (
     <View style={tw`grow justify-center gap-3`}>
-      <View style={tw.style('items-center gap-2', !isCompact && 'py-4')}>
+      <View style={tw.style('items-center gap-3', !isCompact && 'py-4')}>
         <View accessible aria-label={scoreLabel}>
           <ProgressRing
             fraction={correctCount / questionCount}
@@ -27,12 +28,7 @@ const QuizResult = ({ title, message, correctCount, questionCount, xpGained, ach
             </AppText>
           </ProgressRing>
         </View>
-        <AppText role="heading" variant="title" style={tw`mt-2 text-center`}>
-          {title}
-        </AppText>
-        <AppText color="muted" style={tw`text-center`}>
-          {message}
-        </AppText>
+        <Headline title={title} message={message} />
         <Badge
           icon="lightning-bolt"
           label={`+${xpGained} XP`}

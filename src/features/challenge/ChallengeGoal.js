@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
 import CubeDiagram from '../../components/CubeDiagram';
+import Headline from '../../components/Headline';
 import IconTile from '../../components/IconTile';
 import StatTile from '../../components/StatTile';
 import { SOLVED_FACELETS } from '../../cube/facelets';
@@ -34,12 +34,7 @@ const ChallengeGoal = ({ challenge, isCompleted, lastResultText }) => {
         ) : (
           <CubeDiagram facelets={facelets} view="corner" size={CUBE_SIZE} />
         )}
-        <AppText role="heading" variant="title" style={tw`mt-1 text-center`}>
-          {title}
-        </AppText>
-        <AppText color="muted" style={tw`text-center`}>
-          {goal}
-        </AppText>
+        <Headline title={title} message={goal} />
       </View>
       <View style={tw`flex-row gap-2`}>
         <StatTile label="Target" value={formatTarget(challenge)} />

@@ -2,7 +2,7 @@ import { buildState } from '../../../test/buildState';
 import achievements from '../../content/achievements.json';
 import { findNewUnlocks } from '../../domain/achievements';
 import {
-  addFavorite,
+  favoriteFreeAlgorithm,
   completeChallenge,
   completeLesson,
   completeSubstep,
@@ -29,7 +29,7 @@ const SCENARIOS = [
   ['first-drill', 1, finishDrill],
   ['ten-drills', 10, finishDrill],
   ['fifty-drills', 50, finishDrill],
-  ['five-favorites', 5, addFavorite],
+  ['five-favorites', 5, favoriteFreeAlgorithm],
   ['first-challenge', 1, completeChallenge],
   ['first-quiz', 1, finishPerfectQuiz],
   ['perfect-quiz', 1, finishPerfectQuiz],

@@ -63,7 +63,7 @@ export const finishDrill = () => {
   ];
 };
 
-export const addFavorite = (index) => [
+export const favoriteFreeAlgorithm = (index) => [
   { type: 'favoriteToggled', algorithmId: FREE_ALGORITHMS[index].id },
 ];
 
