@@ -11,6 +11,7 @@ const CrossHintScreen = ({ navigation, route }) => {
   return (
     <Screen
       title="Best cross"
+      subtitle="For this scramble"
       headerActions={
         <Button
           variant="text"
@@ -30,7 +31,7 @@ const CrossHintScreen = ({ navigation, route }) => {
         scramble={scramble}
         methodId="cross"
         emptyTitle="The cross is already solved"
-        finishMessage="That is the cross. Scramble again, and try to plan all of it before your first turn."
+        finishMessage="That is the cross. Repeat the scramble, and try to plan all of it before your first turn."
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ const TITLE = 'CFOP walkthrough';
 
 const ScrambleWalkthroughScreen = ({ route }) =>
   canUseSolutionMethod('cfop', useIsPremium()) ? (
-    <Screen title={TITLE} isScrollable={false}>
+    <Screen title={TITLE} subtitle="For this scramble" isScrollable={false}>
       <ScramblePlayer
         scramble={route.params.scramble}
         methodId="cfop"

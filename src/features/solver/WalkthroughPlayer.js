@@ -1,5 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-import CubeViewer from '../../components/CubeViewer';
 import MoveList from '../../components/MoveList';
 import NotationText from '../../components/NotationText';
 import PlaybackControls from '../../components/PlaybackControls';
@@ -8,7 +7,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePlayback } from '../../hooks/usePlayback';
 import { tw } from '../../utils/tw';
 import StageChips from './StageChips';
-import StepLink from './StepLink';
+import StepViewer from './StepViewer';
 
 const LARGE_CONTROLS_MIN_WINDOW_HEIGHT = 840;
 const SOLVED_MESSAGE = 'Solved! Tap a stage to go through it again.';
@@ -27,20 +26,20 @@ const StepExplanation = ({ text }) => {
   );
 };
 
-/**
- * Plays `timeline`, which must have a step, and fills its parent. It takes the options of
- * usePlayback. The move list ends with the current step, so its upcoming moves are the explained ones.
- */
+/** Plays `timeline`, which must have a step, with the options of usePlayback. Fills its parent. */
 const WalkthroughPlayer = ({ timeline, finishMessage = SOLVED_MESSAGE, ...playbackOptions }) => {
   const { startFacelets, moves, stages } = timeline;
   const playback = usePlayback({ startFacelets, moves, ...playbackOptions });
   const hasLargeControls = useWindowDimensions().height >= LARGE_CONTROLS_MIN_WINDOW_HEIGHT;
   const step = getCurrentStep(timeline, playback);
   const isFinished = playback.stepIndex === moves.length;
+  const hasMultipleStages = stages.length > 1;
+  // The list of a whole solve ends with this step, so its upcoming moves are the explained ones.
+  const listedMoves = hasMultipleStages ? moves.slice(0, step.endIndex) : moves;
 
   return (
     <View style={tw`flex-1`}>
-      {stages.length > 1 && (
+      {hasMultipleStages && (
         <StageChips
           stages={stages}
           currentStageId={isFinished ? null : step.stageId}
@@ -48,16 +47,13 @@ const WalkthroughPlayer = ({ timeline, finishMessage = SOLVED_MESSAGE, ...playba
         />
       )}
       <View style={tw`flex-1 gap-1.5 px-4 pb-2`}>
-        <MoveList playback={{ ...playback, moves: moves.slice(0, step.endIndex) }} />
+        <MoveList playback={{ ...playback, moves: listedMoves }} />
         <StepExplanation text={isFinished ? finishMessage : step.explanation} />
-        <View style={tw`flex-1`}>
-          <CubeViewer
-            facelets={getHighlightedFacelets(timeline, playback)}
-            turn={playback.turn}
-            view={step.stageId === 'cross' ? 'below' : 'corner'}
-          />
-          <StepLink step={step} style={tw`absolute right-0 top-0`} />
-        </View>
+        <StepViewer
+          step={step}
+          facelets={getHighlightedFacelets(timeline, playback)}
+          turn={playback.turn}
+        />
         <PlaybackControls playback={playback} isLarge={hasLargeControls} />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createPremiumAction } from '../../../../test/actions';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { readStoredState, seedStorage } from '../../../../test/seedStorage';
@@ -18,11 +18,12 @@ describe('CrossHint', () => {
     expect(screen.getByRole('img', { name: /White top, green front/ })).toBeOnTheScreen();
   });
 
-  it('shows the optimal cross after the rotation, on the free tier', async () => {
+  it('lists the rotation and the optimal cross on the free tier', async () => {
     await renderRoute('CrossHint');
-    await pressButton('Next move');
+    const moveButtons = screen.getAllByRole('button', { name: /^Move \d+:/ });
+    const moves = moveButtons.map((button) => within(button).getByText(/./).props.children);
 
-    expect(await screen.findByText(/this 3-move cross/, {}, { timeout: 10_000 })).toBeOnTheScreen();
+    expect(moves).toEqual(['z2', 'R2', 'F', "L'"]);
   });
 
   it('opens Upgrade for the full solve on the free tier', async () => {
