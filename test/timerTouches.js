@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-const HOLD_MS = 400;
+const ARMING_TOUCH_MS = 400;
 
 // Synchronous, so that no animation frame of the running timer can occur outside `act`.
 const fireTouchEvent = (eventName, timestamp) =>
@@ -23,7 +23,7 @@ export const touchPad = (pressTimestampMs, releaseTimestampMs = pressTimestampMs
 
 /** Times one solve of `timeMs` on the visible TimerPad, with inspection off. */
 export const timeSolve = async (timeMs) => {
-  touchPad(0, HOLD_MS);
-  touchPad(HOLD_MS + timeMs);
+  touchPad(0, ARMING_TOUCH_MS);
+  touchPad(ARMING_TOUCH_MS + timeMs);
   await act(async () => {});
 };

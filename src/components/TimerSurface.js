@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { tw } from '../utils/tw';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 /**
  * Turns touches into timer events. It uses the responder system because gesture-handler events have
@@ -19,7 +19,7 @@ const TimerSurface = ({ sendEvent, style, children, ...viewProps }) => {
     <View
       accessible
       role="button"
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={SCREEN_READER_ACTIONS}
       // A double tap arrives as an action from TalkBack and as a tap from VoiceOver.
       onAccessibilityAction={handleActivate}
       onAccessibilityTap={handleActivate}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useDispatch, useSelector } from '../../contexts/StoreContext';
@@ -28,6 +29,18 @@ const SolveDetailScreen = ({ navigation, route }) => {
   // A deleted solve stays on screen during the closing transition.
   const [deletedSolve, setDeletedSolve] = useState(null);
   const solve = useSelector((state) => deletedSolve ?? selectSolveById(state, solveId));
+
+  if (solve === null) {
+    return (
+      <Screen title="Solve">
+        <EmptyState
+          icon="trash-can-outline"
+          title="This solve was deleted"
+          message="Go back to see your other solves."
+        />
+      </Screen>
+    );
+  }
 
   const handleCopy = async () => {
     await setStringAsync(`${formatSolveResult(solve)} ${solve.scramble}`.trim());

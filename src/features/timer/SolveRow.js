@@ -11,7 +11,7 @@ import { tw } from '../../utils/tw';
 import SwipeToDelete from './SwipeToDelete';
 import { useSolveDeletion } from './useSolveDeletion';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 const SolveRow = ({ solve, isBest, isMotionReduced }) => {
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ const SolveRow = ({ solve, isBest, isMotionReduced }) => {
     <SwipeToDelete isMotionReduced={isMotionReduced} onDelete={() => deleteWithUndo(solve)}>
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={() => deleteWithUndo(solve)}
         onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
         style={tw`mx-4 gap-0.5 border-b border-border py-2.5`}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Badge from '../../components/Badge';
 import IconButton from '../../components/IconButton';
 import ScrambleCard from '../../components/ScrambleCard';
@@ -63,7 +63,12 @@ const TimerScreen = ({ navigation }) => {
 
   return (
     <Screen title="Timer" headerActions={headerActions} isScrollable={false}>
-      <View style={tw`flex-1 gap-2 px-4 pb-3 pt-1`}>
+      {/* Scrolls only when large text overflows: an iOS bounce would cancel the hold. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`grow gap-2 px-4 pb-3 pt-1`}
+      >
         <ScrambleCard scramble={scramble} onNewScramble={advanceScramble} />
         <TimerPad
           hasInspection={hasInspection}
@@ -82,7 +87,7 @@ const TimerScreen = ({ navigation }) => {
           <StatTile label="Ao12" value={formatSolveTime(statistics.ao12.currentMs)} />
           <StatTile label="Best" value={formatSolveTime(statistics.single.bestMs)} />
         </View>
-      </View>
+      </ScrollView>
     </Screen>
   );
 };

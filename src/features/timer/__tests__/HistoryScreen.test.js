@@ -106,6 +106,12 @@ describe('free tier', () => {
     expect(screen.getByText(/None is removed/)).toBeOnTheScreen();
   });
 
+  it('shows the ad slot', async () => {
+    await renderHistory([10]);
+
+    expect(screen.getByLabelText('Advertisement')).toBeOnTheScreen();
+  });
+
   it('omits the extended statistics', async () => {
     await renderHistory([10]);
 

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { createSolveAction } from '../../../../test/actions';
+import { createPremiumAction, createSolveAction } from '../../../../test/actions';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { seedStorage } from '../../../../test/seedStorage';
 
@@ -50,5 +50,22 @@ describe('SolveDetailScreen', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('No solves yet')).toBeOnTheScreen();
+  });
+
+  it('shows a message for an unknown solveId', async () => {
+    await renderApp({ route: 'SolveDetail', params: { solveId: 'unknown' } });
+
+    expect(screen.getByText('This solve was deleted')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Best cross', 'free', { name: 'CrossHint', params: { scramble: 'R U' } }],
+    ['CFOP walkthrough', 'free', { name: 'Upgrade', params: { reason: 'cfop' } }],
+    ['CFOP walkthrough', 'premium', { name: 'ScrambleWalkthrough', params: { scramble: 'R U' } }],
+  ])('routes "%s" on the %s tier to %j', async (buttonName, tier, expectedRoute) => {
+    const navigation = await renderDetail('R U', tier === 'premium' ? [createPremiumAction()] : []);
+    await pressButton(buttonName);
+
+    expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
   });
 });

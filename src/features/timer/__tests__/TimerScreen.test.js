@@ -63,6 +63,15 @@ describe('chips', () => {
     expect(screen.getByLabelText('Best: 10.00')).toBeOnTheScreen();
   });
 
+  it('opens the best cross for the scramble just solved', async () => {
+    const { navigation } = await renderApp({ route: 'Timer' });
+    const scramble = getScramble();
+    await timeSolve(10_000);
+    await pressButton('Best cross');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'CrossHint', params: { scramble } });
+  });
+
   it('deletes the solve', async () => {
     await renderAfterSolve(10_000, [20]);
     await pressButton('Delete');
