@@ -7,12 +7,12 @@ const ID_COUNTER_LENGTH = 6;
 
 /** Returns `name`, or `name (2)` and so on if it is in use, and adds it to `lowercaseNames`. */
 const reserveUniqueName = (name, lowercaseNames) => {
-  let uniqueName = name;
-  for (let suffix = 2; lowercaseNames.has(uniqueName.toLowerCase()); suffix += 1) {
-    uniqueName = `${name} (${suffix})`;
+  let candidateName = name;
+  for (let suffix = 2; lowercaseNames.has(candidateName.toLowerCase()); suffix += 1) {
+    candidateName = `${name} (${suffix})`;
   }
-  lowercaseNames.add(uniqueName.toLowerCase());
-  return uniqueName;
+  lowercaseNames.add(candidateName.toLowerCase());
+  return candidateName;
 };
 
 /**
