@@ -30,6 +30,7 @@ const Screen = ({ title, subtitle, headerActions, footer, isScrollable = true, c
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
           contentContainerStyle={tw`grow gap-3 px-4 pb-4 pt-1`}
         >
           {children}
