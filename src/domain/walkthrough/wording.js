@@ -20,7 +20,7 @@ export const describePiece = (pieceColors) =>
   `${describeColors(pieceColors)} ${pieceColors.length === 3 ? 'corner' : 'edge'}`;
 
 /** Returns the position of a piece on the cube as it is held, such as "top back left". */
-export const describePosition = (facelets, pieceColors) =>
+export const describePiecePosition = (facelets, pieceColors) =>
   sortFaces(findPiece(facelets, pieceColors).map((index) => SOLVED_FACELETS[index]))
     .map((face) => DIRECTION_BY_FACE[face])
     .join(' ');

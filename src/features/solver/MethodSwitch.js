@@ -1,13 +1,7 @@
 import SegmentedControl from '../../components/SegmentedControl';
 import { canUseSolutionMethod } from '../../domain/freeTier';
 import { useIsPremium } from '../../hooks/useIsPremium';
-import { FASTEST_METHOD_ID } from './useSolutionMethod';
-
-const METHOD_OPTIONS = [
-  { value: FASTEST_METHOD_ID, label: 'Fastest' },
-  { value: 'beginner', label: 'Beginner' },
-  { value: 'cfop', label: 'CFOP' },
-];
+import { METHOD_OPTIONS } from './useSolutionMethod';
 
 const MethodSwitch = ({ methodId, onChange }) => {
   const isPremium = useIsPremium();

@@ -6,6 +6,11 @@ import { useIsPremium } from '../../hooks/useIsPremium';
 import { selectSolver } from '../../store/selectors';
 
 export const FASTEST_METHOD_ID = 'fastest';
+export const METHOD_OPTIONS = [
+  { value: FASTEST_METHOD_ID, label: 'Fastest' },
+  { value: 'beginner', label: 'Beginner' },
+  { value: 'cfop', label: 'CFOP' },
+];
 
 /**
  * The stored method and step of the Solution screen. While the screen stays open, a method resumes
@@ -18,9 +23,11 @@ export const useSolutionMethod = () => {
   const stored = useSelector(selectSolver);
   const stepIndexByMethodIdRef = useRef({});
 
+  const storedMethodId =
+    METHOD_OPTIONS.find(({ value }) => value === stored.methodId)?.value ?? FASTEST_METHOD_ID;
   // The stored method is locked when premium has lapsed since it was selected.
-  const { methodId, stepIndex } = canUseSolutionMethod(stored.methodId, isPremium)
-    ? { methodId: stored.methodId ?? FASTEST_METHOD_ID, stepIndex: stored.stepIndex }
+  const { methodId, stepIndex } = canUseSolutionMethod(storedMethodId, isPremium)
+    ? { methodId: storedMethodId, stepIndex: stored.stepIndex }
     : { methodId: FASTEST_METHOD_ID, stepIndex: 0 };
 
   const selectMethod = (nextMethodId) => {

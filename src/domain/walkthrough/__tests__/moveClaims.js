@@ -36,7 +36,7 @@ export const MOVE_CLAIMS = [
   [/Turn the whole cube(?=.*then)|then the top/, ({ moves }) => /^y\S? U\S?$/.test(moves)],
   [/(?<=(?:gap|petal|slot) )with `(.+)`/, ({ moves }, notation) => moves === notation],
   [
-    /Nothing is shorter than this (\d)-move cross/,
+    /This (\d)-move cross is as short as it gets/,
     ({ moves }, count) => moves.split(' ').length === Number(count),
   ],
   [

@@ -2,7 +2,7 @@ import { getPieceColors, isPieceSolved } from '../../../cube/pieces';
 import { STAGE_GOALS, WHITE } from '../../stageGoals';
 import { DF, FL, FR, UF, UL, UR } from '../positions';
 import { ROTATION_THEN_TOP_SETUPS } from '../setups';
-import { describePiece, describePosition, describeSetup } from '../wording';
+import { describePiece, describePiecePosition, describeSetup } from '../wording';
 
 const BOTTOM_EDGE_PURPOSES = {
   rotationPurpose: 'to hold it in front',
@@ -71,7 +71,7 @@ const matchWhiteEdge = (facelets) => {
     moves,
     pieces: [edge],
     explainSetup: (step) =>
-      `The ${describePiece(edge)} is at the ${describePosition(step.facelets, edge)}. ${describeSetup(step.moves, purposes)}`,
+      `The ${describePiece(edge)} is at the ${describePiecePosition(step.facelets, edge)}. ${describeSetup(step.moves, purposes)}`,
     explainMoves: () => `The ${describePiece(edge)} ${instruction} with \`${moves}\`.`,
   };
 };

@@ -5,7 +5,7 @@ import { solveCross } from './solveCross';
 const matchCross = (facelets) => ({
   moves: formatSequence(solveCross(facelets)),
   explainMoves: ({ moves }) =>
-    `Bring the four white edges to the bottom, each matching its centre. Nothing is shorter than this ${moves.length}-move cross.`,
+    `This ${moves.length}-move cross is as short as it gets. Bring the four white edges to the bottom, each matching its centre.`,
 });
 
 export const CROSS_STAGE = {

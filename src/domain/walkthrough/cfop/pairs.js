@@ -4,7 +4,7 @@ import { findPiece, isPieceSolved } from '../../../cube/pieces';
 import { STAGE_GOALS, WHITE, YELLOW } from '../../stageGoals';
 import { getSlotColors } from '../positions';
 import { ROTATION_THEN_TOP_SETUPS } from '../setups';
-import { describePiece, describePosition } from '../wording';
+import { describePiece, describePiecePosition } from '../wording';
 import { createCaseFinder, getAlgorithmIds } from './libraryCases';
 
 const PAIRS = ['FR', 'FL', 'BR', 'BL'];
@@ -33,7 +33,7 @@ const matchF2lCase = (facelets, algorithms) => {
     algorithmId: algorithm.id,
     pieces: [corner, edge],
     explainMoves: (step) =>
-      `${algorithm.name}. Join the ${describePiece(corner)} (${describePosition(step.facelets, corner)}) and its edge (${describePosition(step.facelets, edge)}) in their slot.`,
+      `${algorithm.name}. Join the ${describePiece(corner)} (${describePiecePosition(step.facelets, corner)}) and its edge (${describePiecePosition(step.facelets, edge)}) in their slot.`,
   };
 };
 

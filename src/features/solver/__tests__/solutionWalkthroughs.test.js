@@ -70,6 +70,12 @@ describe('method switch', () => {
     });
   });
 
+  it('falls back from an unknown stored method to Fastest', async () => {
+    await renderSolution([createStepAction('roux', 0)]);
+
+    expect(screen.getByRole('radio', { name: 'Fastest' })).toBeChecked();
+  });
+
   it('falls back from a stored CFOP to Fastest once premium has lapsed', async () => {
     await renderSolution([createStepAction('cfop', 7)]);
 
