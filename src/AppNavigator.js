@@ -17,8 +17,8 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Tabs = () => (
   <Tab.Navigator>
-    {ROUTES.filter(({ tab }) => tab).map(({ name, component, tab }) => (
-      <Tab.Screen key={name} name={name} component={component} options={tab} />
+    {ROUTES.filter(({ tabIcon }) => tabIcon).map(({ name, component, tabIcon }) => (
+      <Tab.Screen key={name} name={name} component={component} options={{ icon: tabIcon }} />
     ))}
   </Tab.Navigator>
 );
@@ -27,7 +27,7 @@ const AppNavigator = ({ ref }) => (
   <NavigationContainer ref={ref} theme={NAVIGATION_THEME}>
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {ROUTES.filter(({ tab }) => !tab).map(({ name, component, options }) => (
+      {ROUTES.filter(({ tabIcon }) => !tabIcon).map(({ name, component, options }) => (
         <Stack.Screen key={name} name={name} component={component} options={options} />
       ))}
     </Stack.Navigator>

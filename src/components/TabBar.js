@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `tabs` are `{ name, label, icon }`. */
+/** `tabs` are `{ name, icon }`. */
 const TabBar = ({ tabs, selectedIndex, onSelect }) => {
   const insets = useSafeAreaInsets();
 
@@ -14,17 +14,17 @@ const TabBar = ({ tabs, selectedIndex, onSelect }) => {
       role="tablist"
       style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}
     >
-      {tabs.map(({ name, label, icon }, index) => {
+      {tabs.map(({ name, icon }, index) => {
         const color = index === selectedIndex ? 'primary' : 'muted';
 
         return (
           <Touchable
             key={name}
             role="tab"
-            aria-label={label}
+            aria-label={name}
             aria-selected={index === selectedIndex}
             accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
+            accessibilityLargeContentTitle={name}
             onPress={() => onSelect(name)}
             style={tw`h-[52px] grow items-center justify-center gap-0.5`}
           >
@@ -36,7 +36,7 @@ const TabBar = ({ tabs, selectedIndex, onSelect }) => {
               allowFontScaling={false}
               style={tw`text-[10px] leading-[12px] tracking-tight`}
             >
-              {label}
+              {name}
             </AppText>
           </Touchable>
         );

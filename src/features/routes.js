@@ -1,29 +1,50 @@
-import { ALGORITHMS_ROUTES } from './algorithms/routes';
-import { CHALLENGE_ROUTES } from './challenge/routes';
-import { HOME_ROUTES } from './home/routes';
-import { LEARN_ROUTES } from './learn/routes';
-import { PREMIUM_ROUTES } from './premium/routes';
-import { PROGRESS_ROUTES } from './progress/routes';
-import { QUIZ_ROUTES } from './quiz/routes';
-import { SETTINGS_ROUTES } from './settings/routes';
-import { SOLVER_ROUTES } from './solver/routes';
-import { TIMER_ROUTES } from './timer/routes';
-import { TRANSFER_ROUTES } from './transfer/routes';
+import AlgorithmDetailScreen from './algorithms/AlgorithmDetailScreen';
+import AlgorithmsScreen from './algorithms/AlgorithmsScreen';
+import PracticeScreen from './algorithms/PracticeScreen';
+import ChallengeArchiveScreen from './challenge/ChallengeArchiveScreen';
+import ChallengeScreen from './challenge/ChallengeScreen';
+import HomeScreen from './home/HomeScreen';
+import LearnScreen from './learn/LearnScreen';
+import LessonScreen from './learn/LessonScreen';
+import SignInScreen from './premium/SignInScreen';
+import UpgradeScreen from './premium/UpgradeScreen';
+import ProgressScreen from './progress/ProgressScreen';
+import QuizScreen from './quiz/QuizScreen';
+import QuizSessionScreen from './quiz/QuizSessionScreen';
+import SettingsScreen from './settings/SettingsScreen';
+import CrossHintScreen from './solver/CrossHintScreen';
+import EnterCubeScreen from './solver/EnterCubeScreen';
+import ScrambleWalkthroughScreen from './solver/ScrambleWalkthroughScreen';
+import SolutionScreen from './solver/SolutionScreen';
+import HistoryScreen from './timer/HistoryScreen';
+import SolveDetailScreen from './timer/SolveDetailScreen';
+import TimerScreen from './timer/TimerScreen';
+import ImportScreen from './transfer/ImportScreen';
 
-/**
- * Every screen, as `{ name, component, options?, tab? }`. A route with `tab: { label, icon }` appears
- * in the bottom bar, in this order; the others are pushed over it.
- */
+const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'fade' };
+
+/** A route with a `tabIcon` appears in the bottom bar, in this order; the others are pushed over it. */
 export const ROUTES = [
-  ...HOME_ROUTES,
-  ...LEARN_ROUTES,
-  ...SOLVER_ROUTES,
-  ...ALGORITHMS_ROUTES,
-  ...TIMER_ROUTES,
-  ...QUIZ_ROUTES,
-  ...PROGRESS_ROUTES,
-  ...CHALLENGE_ROUTES,
-  ...TRANSFER_ROUTES,
-  ...SETTINGS_ROUTES,
-  ...PREMIUM_ROUTES,
+  { name: 'Home', component: HomeScreen, tabIcon: 'home-variant' },
+  { name: 'Learn', component: LearnScreen, tabIcon: 'school' },
+  { name: 'Solver', component: EnterCubeScreen, tabIcon: 'cube-scan' },
+  { name: 'Algorithms', component: AlgorithmsScreen, tabIcon: 'view-grid' },
+  { name: 'Timer', component: TimerScreen, tabIcon: 'timer-outline' },
+  { name: 'Quiz', component: QuizScreen, tabIcon: 'help-circle' },
+  { name: 'Progress', component: ProgressScreen, tabIcon: 'trophy' },
+  { name: 'Lesson', component: LessonScreen },
+  { name: 'Solution', component: SolutionScreen },
+  { name: 'CrossHint', component: CrossHintScreen },
+  { name: 'ScrambleWalkthrough', component: ScrambleWalkthroughScreen },
+  { name: 'AlgorithmDetail', component: AlgorithmDetailScreen },
+  { name: 'Practice', component: PracticeScreen },
+  { name: 'History', component: HistoryScreen },
+  { name: 'SolveDetail', component: SolveDetailScreen },
+  { name: 'QuizSession', component: QuizSessionScreen },
+  { name: 'Challenge', component: ChallengeScreen },
+  { name: 'ChallengeArchive', component: ChallengeArchiveScreen },
+  { name: 'Import', component: ImportScreen },
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'Upgrade', component: UpgradeScreen, options: SHEET_OPTIONS },
+  { name: 'SignIn', component: SignInScreen, options: SHEET_OPTIONS },
 ];
