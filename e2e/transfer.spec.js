@@ -19,7 +19,7 @@ test('a Twisty Timer backup opens in History, and importing its export adds noth
   await chooseFile(page, getTimerExportPath('twistyBackup.txt'));
   await page.getByRole('checkbox', { name: 'OH' }).tap();
   await tapButton(page, 'Import 3 solves');
-  await expect(page.getByText('14.34+')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Solve 14.34, includes +2' })).toBeVisible();
 
   await tapButton(page, 'Import and export');
   const downloadPromise = page.waitForEvent('download');

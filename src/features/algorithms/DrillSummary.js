@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import Headline from '../../components/Headline';
 import IconTile from '../../components/IconTile';
 import StatTile from '../../components/StatTile';
 import { formatSolveTime } from '../../domain/solveTime';
@@ -18,12 +18,7 @@ const DrillSummary = ({ algorithm, solves, previousBestMs }) => {
         icon={isRecord ? 'trophy' : 'check-bold'}
         color={isRecord ? 'primary' : 'success'}
       />
-      <AppText role="heading" variant="title" style={tw`text-center`}>
-        {title}
-      </AppText>
-      <AppText color="muted" style={tw`text-center`}>
-        {message}
-      </AppText>
+      <Headline title={title} message={message} />
       <View style={tw`mt-3 flex-row gap-2 self-stretch`}>
         <StatTile label="Best" value={formatSolveTime(bestMs)} />
         <StatTile label="Mean" value={formatSolveTime(meanMs)} />

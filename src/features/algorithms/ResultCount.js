@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { canOpenAlgorithm } from '../../domain/freeTier';
 import { useIsPremium } from '../../hooks/useIsPremium';
+import { formatCount } from '../../utils/formatCount';
 import { tw } from '../../utils/tw';
 
 const ResultCount = ({ results }) => {
@@ -11,7 +12,7 @@ const ResultCount = ({ results }) => {
   return (
     <View style={tw`flex-row flex-wrap justify-between gap-x-3 pb-2 pt-1`}>
       <AppText variant="overline" color="muted">
-        {results.length} {results.length === 1 ? 'algorithm' : 'algorithms'}
+        {formatCount(results.length, 'algorithm')}
       </AppText>
       {lockedCount > 0 && (
         <AppText variant="overline" color="muted">
