@@ -1,8 +1,12 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
+import { createSelector } from 'reselect';
+import { useSelector } from '../contexts/StoreContext';
 import { formatSolveTime } from '../domain/solveTime';
 import { getTrendPoints } from '../domain/trendSeries';
 import { useIsCompact } from '../hooks/useIsCompact';
+import { countItems } from '../store/chunkedList';
+import { selectActiveChunks, selectRecentSolves } from '../store/solveSelectors';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -17,6 +21,11 @@ const LEGEND_ITEMS = [
   { label: 'DNF', icon: 'close-thick', color: 'danger' },
 ];
 
+const selectTrendPoints = createSelector(
+  [selectRecentSolves, selectActiveChunks],
+  (recentSolves, chunks) => getTrendPoints(recentSolves, countItems(chunks)),
+);
+
 const describeTrend = (points, finiteTimesMs) => {
   const fastestText = formatSolveTime(Math.min(...finiteTimesMs));
   if (points.length === 1) return `Trend of 1 solve: ${fastestText}`;
@@ -24,11 +33,11 @@ const describeTrend = (points, finiteTimesMs) => {
   return `Trend of the last ${points.length} solves: fastest ${fastestText}, slowest ${slowestText}`;
 };
 
-/** Plots the newest 50 of `solves` (oldest first) with their Ao5, at its parent's width. */
-const TrendChart = ({ solves }) => {
+/** Plots the active session's newest 50 solves with their Ao5, at its parent's width. */
+const TrendChart = () => {
   const [width, setWidth] = useState(0);
   const height = useIsCompact() ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
-  const points = getTrendPoints(solves);
+  const points = useSelector(selectTrendPoints);
   const finiteTimesMs = points.map(({ timeMs }) => timeMs).filter(Number.isFinite);
 
   if (finiteTimesMs.length === 0) {

@@ -1,5 +1,5 @@
-// Every function takes solves oldest first and returns milliseconds: Infinity for a DNF result,
-// null when there are too few solves.
+// `solves` are oldest first, and `timesMs` are effective times. Results are milliseconds: Infinity
+// for a DNF, null when there are too few solves.
 import { computeLowestAverage, getTrimCount } from './rollingAverages';
 import { getEffectiveTimeMs, roundToCentisecond } from './solveTime';
 import { trimExtremes } from './trimExtremes';
@@ -21,19 +21,22 @@ export const computeBestAverage = (solves, windowSize) =>
 export const computeAverage = (solves, windowSize) =>
   computeBestAverage(solves.slice(-windowSize), windowSize);
 
-/** Returns the untrimmed mean of the solves that are not DNF. */
-export const computeMean = (solves) => {
-  const timesMs = solves.map(getEffectiveTimeMs).filter(Number.isFinite);
-  return timesMs.length === 0 ? null : roundToCentisecond(sumValues(timesMs) / timesMs.length);
+/** Returns the untrimmed mean of the times that are not DNF. */
+export const computeMean = (timesMs) => {
+  const finiteTimesMs = timesMs.filter(Number.isFinite);
+  if (finiteTimesMs.length === 0) return null;
+  return roundToCentisecond(sumValues(finiteTimesMs) / finiteTimesMs.length);
 };
 
-/** Returns the sample standard deviation of the non-DNF solves that remain after trimming. */
-export const computeStandardDeviation = (solves) => {
-  const trimCount = getTrimCount(solves.length);
-  const timesMs = trimExtremes(solves.map(getEffectiveTimeMs), trimCount).filter(Number.isFinite);
-  if (timesMs.length < 2) return null;
+/** Returns the sample standard deviation of the non-DNF times that remain after trimming. */
+export const computeStandardDeviation = (timesMs) => {
+  const keptTimesMs = trimExtremes(timesMs, getTrimCount(timesMs.length)).filter(Number.isFinite);
+  if (keptTimesMs.length < 2) return null;
 
-  const meanMs = sumValues(timesMs) / timesMs.length;
-  const squaredErrorSum = timesMs.reduce((sum, timeMs) => sum + (timeMs - meanMs) ** 2, 0);
-  return roundToCentisecond(Math.sqrt(squaredErrorSum / (timesMs.length - 1)));
+  const meanMs = sumValues(keptTimesMs) / keptTimesMs.length;
+  const squaredErrorSum = keptTimesMs.reduce(
+    (sum, timeMs) => sum + (timeMs - meanMs) * (timeMs - meanMs),
+    0,
+  );
+  return roundToCentisecond(Math.sqrt(squaredErrorSum / (keptTimesMs.length - 1)));
 };

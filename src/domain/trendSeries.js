@@ -1,4 +1,4 @@
-import { computeRollingAverages } from './rollingAverages';
+import { computeAverage } from './averages';
 import { getEffectiveTimeMs } from './solveTime';
 
 const TREND_SOLVE_COUNT = 50;
@@ -8,22 +8,20 @@ const TICK_STEPS_MS = [1, 2, 5, 10, 15, 30].map((seconds) => seconds * 1000);
 const AXIS_PADDING_MS = 100;
 const MINUTE_MS = 60_000;
 
-/** Returns `{ solveNumber, timeMs, averageMs }` for the newest 50 of `solves` (oldest first). */
-export const getTrendPoints = (solves) => {
-  // The first plotted Ao5 needs the 4 solves before it.
-  const timesMs = solves
-    .slice(-(TREND_SOLVE_COUNT + AVERAGE_WINDOW_SIZE - 1))
-    .map(getEffectiveTimeMs);
-  const firstSolveNumber = solves.length - timesMs.length + 1;
-
-  return computeRollingAverages(timesMs, AVERAGE_WINDOW_SIZE)
-    .map((averageMs, index) => ({
-      solveNumber: firstSolveNumber + index,
-      timeMs: timesMs[index],
-      averageMs,
-    }))
-    .slice(-TREND_SOLVE_COUNT);
-};
+/**
+ * Returns `{ solveNumber, timeMs, averageMs }` for the newest 50 of `recentSolves`, which are the
+ * last of a session of `solveCount` solves, oldest first.
+ */
+export const getTrendPoints = (recentSolves, solveCount) =>
+  recentSolves.slice(-TREND_SOLVE_COUNT).map((solve, index, plottedSolves) => {
+    const newerSolveCount = plottedSolves.length - 1 - index;
+    const solvesSoFar = recentSolves.slice(0, recentSolves.length - newerSolveCount);
+    return {
+      solveNumber: solveCount - newerSolveCount,
+      timeMs: getEffectiveTimeMs(solve),
+      averageMs: computeAverage(solvesSoFar, AVERAGE_WINDOW_SIZE),
+    };
+  });
 
 /** Returns 2 to 5 round, ascending times that enclose every finite value; none if there is none. */
 export const getTimeTicksMs = (points) => {

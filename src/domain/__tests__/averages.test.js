@@ -12,6 +12,8 @@ import { getEffectiveTimeMs } from '../solveTime';
 const createSolvesWithDnfs = (solveCount, dnfCount) =>
   createSolves(Array.from({ length: solveCount }, (_, index) => (index < dnfCount ? DNF : 10)));
 
+const createTimesMs = (timesInSeconds) => timesInSeconds.map((seconds) => seconds * 1000);
+
 const computeReferenceAverage = (solves) => {
   const trimCount = Math.ceil(solves.length / 20);
   const timesMs = Float64Array.from(solves, getEffectiveTimeMs).sort().slice(trimCount, -trimCount);
@@ -65,16 +67,25 @@ describe('computeAverage', () => {
 });
 
 describe('computeBestAverage', () => {
-  it.each([5, 12, 50])('equals the lowest of all separately sorted windows of %d', (windowSize) => {
-    const solvesArbitrary = fc.array(secondsArbitrary, { minLength: windowSize }).map(createSolves);
-    const property = fc.property(solvesArbitrary, (solves) => {
-      const averagesMs = solves
-        .slice(windowSize - 1)
-        .map((_, index) => computeReferenceAverage(solves.slice(index, index + windowSize)));
-      expect(computeBestAverage(solves, windowSize)).toBe(Math.min(...averagesMs));
-    });
-    fc.assert(property, { seed: 1 });
-  });
+  it.each([5, 12, 50, 100])(
+    'equals the lowest of all separately sorted windows of %d',
+    (windowSize) => {
+      const solvesArbitrary = fc
+        .array(secondsArbitrary, {
+          minLength: windowSize,
+          maxLength: windowSize + 100,
+          size: 'max',
+        })
+        .map(createSolves);
+      const property = fc.property(solvesArbitrary, (solves) => {
+        const averagesMs = solves
+          .slice(windowSize - 1)
+          .map((_, index) => computeReferenceAverage(solves.slice(index, index + windowSize)));
+        expect(computeBestAverage(solves, windowSize)).toBe(Math.min(...averagesMs));
+      });
+      fc.assert(property, { seed: 1 });
+    },
+  );
 });
 
 describe('computeBestTime', () => {
@@ -89,24 +100,24 @@ describe('computeBestTime', () => {
 
 describe('computeMean', () => {
   it('excludes DNFs', () => {
-    expect(computeMean(createSolves([10, 12, DNF]))).toBe(11_000);
+    expect(computeMean(createTimesMs([10, 12, DNF]))).toBe(11_000);
   });
 
   it('returns null when every solve is DNF', () => {
-    expect(computeMean(createSolves([DNF]))).toBeNull();
+    expect(computeMean(createTimesMs([DNF]))).toBeNull();
   });
 });
 
 describe('computeStandardDeviation', () => {
   it('returns the sample deviation after trimming', () => {
-    expect(computeStandardDeviation(createSolves([10, 12, 11, 15, 9]))).toBe(1000);
+    expect(computeStandardDeviation(createTimesMs([10, 12, 11, 15, 9]))).toBe(1000);
   });
 
   it('excludes DNFs that remain after trimming', () => {
-    expect(computeStandardDeviation(createSolves([1, 10, 12, 14, DNF, DNF]))).toBe(2000);
+    expect(computeStandardDeviation(createTimesMs([1, 10, 12, 14, DNF, DNF]))).toBe(2000);
   });
 
   it('returns null when fewer than 2 times remain', () => {
-    expect(computeStandardDeviation(createSolves([10, 11, 12]))).toBeNull();
+    expect(computeStandardDeviation(createTimesMs([10, 11, 12]))).toBeNull();
   });
 });

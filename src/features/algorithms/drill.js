@@ -1,7 +1,7 @@
 import { formatSequence, invertSequence, parseSequence } from '../../cube/notation';
 import { countTurns } from '../../domain/algorithms';
 import { computeBestTime, computeMean } from '../../domain/averages';
-import { formatSolveTime } from '../../domain/solveTime';
+import { formatSolveTime, getEffectiveTimeMs } from '../../domain/solveTime';
 import { selectDrillSolves } from '../../store/selectors';
 
 export const REPETITION_COUNT = 5;
@@ -16,7 +16,7 @@ export const selectBestDrillTimeMs = (state, algorithmId) =>
 
 /** `turnsPerSecond` is the pace of the mean time. */
 export const summarizeDrill = (algorithm, solves) => {
-  const meanMs = computeMean(solves);
+  const meanMs = computeMean(solves.map(getEffectiveTimeMs));
   return {
     bestMs: computeBestTime(solves),
     meanMs,

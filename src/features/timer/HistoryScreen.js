@@ -58,7 +58,7 @@ const HistoryScreen = ({ navigation }) => {
               isMotionReduced={isMotionReduced}
             />
           )}
-          ListHeaderComponent={<HistorySummary solves={solves} />}
+          ListHeaderComponent={<HistorySummary solveCount={solves.length} />}
           windowSize={RENDERED_SCREEN_COUNT}
         />
       )}

@@ -35,17 +35,17 @@ const StorageLimitNote = () => {
   );
 };
 
-/** Everything above History's list. `solves` are oldest first. */
-const HistorySummary = ({ solves }) => {
+/** Everything above History's list. */
+const HistorySummary = ({ solveCount }) => {
   const isPremium = useIsPremium();
 
   return (
     <View style={tw`gap-3 px-4 pt-1`}>
       <Card>
-        <TrendChart solves={solves} />
+        <TrendChart />
       </Card>
       <StatisticsTable />
-      <Section title={formatCount(solves.length, 'solve')} detail="Swipe left to delete">
+      <Section title={formatCount(solveCount, 'solve')} detail="Swipe left to delete">
         {!isPremium && <StorageLimitNote />}
       </Section>
     </View>

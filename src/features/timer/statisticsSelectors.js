@@ -2,12 +2,11 @@ import { createSelector, weakMapMemoize } from 'reselect';
 import { computeMean, computeStandardDeviation, getLowerTime } from '../../domain/averages';
 import { computeLowestAverage } from '../../domain/rollingAverages';
 import { getEffectiveTimeMs } from '../../domain/solveTime';
-import { getNewestItems } from '../../store/chunkedList';
+import { getNewestItems, joinChunks } from '../../store/chunkedList';
 import {
   selectActiveChunks,
   selectBestTimeMs,
   selectRecentSolves,
-  selectVisibleSolves,
 } from '../../store/solveSelectors';
 
 const getChunkTimesMs = weakMapMemoize((chunk) => chunk.map(getEffectiveTimeMs));
@@ -65,12 +64,12 @@ export const selectBasicStatistics = createSelector(
 );
 
 /** Returns the premium statistics of the active session. */
-export const selectExtendedStatistics = createSelector(
-  [selectTimeChunks, selectVisibleSolves],
-  (chunks, solves) => ({
+export const selectExtendedStatistics = createSelector([selectTimeChunks], (chunks) => {
+  const timesMs = joinChunks(chunks);
+  return {
     ao50: computeAverageStatistic(chunks, 50),
     ao100: computeAverageStatistic(chunks, 100),
-    meanMs: computeMean(solves),
-    standardDeviationMs: computeStandardDeviation(solves),
-  }),
-);
+    meanMs: computeMean(timesMs),
+    standardDeviationMs: computeStandardDeviation(timesMs),
+  };
+});
