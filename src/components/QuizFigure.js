@@ -14,6 +14,11 @@ import CubePlayer from './CubePlayer';
 
 const useDiagramSize = () => (useIsCompact() ? 136 : 208);
 
+const describeView = (facelets, view) => {
+  if (view === 'top') return 'From above, front at the bottom';
+  return view === 'below' ? `From below. ${describeHold(facelets)}` : describeHold(facelets);
+};
+
 const PlayerFigure = ({ setup, moves }) => (
   <View style={useIsCompact() ? tw`h-64` : tw`h-80`}>
     <CubePlayer
@@ -37,8 +42,8 @@ const DiagramFigure = ({ setup, view, stageId = 'solved' }) => {
         size={size}
         label={describeDiagram(facelets, view)}
       />
-      <AppText variant="caption" color="muted">
-        {view === 'top' ? 'From above, with the front at the bottom' : describeHold(facelets)}
+      <AppText variant="caption" color="muted" style={tw`text-center`}>
+        {describeView(facelets, view)}
       </AppText>
     </View>
   );
@@ -60,6 +65,7 @@ const COMPONENT_BY_VIEW = {
   algorithm: AlgorithmFigure,
   player: PlayerFigure,
   corner: DiagramFigure,
+  below: DiagramFigure,
   top: DiagramFigure,
 };
 

@@ -9,6 +9,11 @@ const VISIBLE_REGIONS_BY_VIEW = {
     { name: 'Front face', face: 'F', faceletCount: FACELETS_PER_FACE },
     { name: 'Right face', face: 'R', faceletCount: FACELETS_PER_FACE },
   ],
+  below: [
+    { name: 'Bottom face', face: 'D', faceletCount: FACELETS_PER_FACE },
+    { name: 'Front face', face: 'F', faceletCount: FACELETS_PER_FACE },
+    { name: 'Right face', face: 'R', faceletCount: FACELETS_PER_FACE },
+  ],
   top: [
     { name: 'Top face', face: 'U', faceletCount: FACELETS_PER_FACE },
     { name: 'Front row', face: 'F', faceletCount: FACELETS_PER_ROW },

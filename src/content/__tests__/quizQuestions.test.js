@@ -1,8 +1,12 @@
+import { SOLVED_FACELETS } from '../../cube/facelets';
 import { parseSequence } from '../../cube/notation';
+import { EDGE_FACELET_INDEXES } from '../../cube/pieces';
 import { QUESTIONS_BY_CATEGORY, QUIZ_QUESTIONS } from '../../domain/quizQuestions';
-import { STAGE_GOALS, STAGE_IDS } from '../../domain/stageGoals';
+import { STAGE_GOALS, STAGE_IDS, WHITE } from '../../domain/stageGoals';
 import { PROOF_BY_TOPIC, applyAll } from './quizProofs';
 import { listNotations } from './quizText';
+
+const VISIBLE_FACES_BY_VIEW = { corner: 'UFR', below: 'DFR' };
 
 const getTopic = ({ id }) => id.replace(/-\d+$/, '');
 
@@ -71,4 +75,16 @@ describe('Next Step figures', () => {
     const facelets = applyAll(figure.setup);
     expect(STAGE_IDS.find((stageId) => !STAGE_GOALS[stageId](facelets))).toBe(figure.stageId);
   });
+
+  it.each(questions.filter(({ figure }) => figure.stageId === 'daisy'))(
+    '$id shows the white facelet of the edge that is not a petal',
+    ({ figure }) => {
+      const facelets = applyAll(figure.setup);
+      const whiteFace = EDGE_FACELET_INDEXES.flat()
+        .filter((faceletIndex) => facelets[faceletIndex] === WHITE)
+        .map((faceletIndex) => SOLVED_FACELETS[faceletIndex])
+        .find((face) => face !== 'U');
+      expect(VISIBLE_FACES_BY_VIEW[figure.view]).toContain(whiteFace);
+    },
+  );
 });
