@@ -8,7 +8,7 @@ import LessonRecap from './LessonRecap';
 
 const SubstepRow = ({ number, title, isCurrent, onPress }) => (
   <Touchable
-    aria-label={`Step ${number}: ${title}`}
+    aria-label={`Page ${number}: ${title}`}
     aria-selected={isCurrent}
     onPress={onPress}
     style={tw.style('flex-row items-center gap-3 rounded-xl px-3', isCurrent && 'bg-raised')}
@@ -32,7 +32,7 @@ const LessonOutlineSheet = ({ lesson, substepIndex, onSelect, onClose }) => {
   return (
     <BottomSheet title={lesson.title} onClose={onClose}>
       <LessonRecap lesson={lesson} />
-      <Section title="Go to a step">
+      <Section title="Go to a page">
         <View>
           {lesson.substeps.map(({ id, title }, index) => (
             <SubstepRow

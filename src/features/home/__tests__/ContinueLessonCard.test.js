@@ -13,7 +13,7 @@ describe('ContinueLessonCard', () => {
   it('resumes at the saved sub-step', async () => {
     await seedStorage([{ type: 'substepOpened', lessonId: 3, substepIndex: 4 }]);
     await renderApp();
-    await pressButton('Continue lesson 3: The daisy. Step 5 of 7');
+    await pressButton('Continue lesson 3: The daisy. Page 5 of 7');
     expect(screen.getByRole('heading', { name: 'A flipped petal' })).toBeOnTheScreen();
   });
 

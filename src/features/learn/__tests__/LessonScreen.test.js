@@ -45,8 +45,13 @@ describe('lesson pages', () => {
   it('jumps to a sub-step from the summary', async () => {
     await renderLesson();
     await pressButton('Lesson summary');
-    await pressButton(/^Step 4:/);
+    await pressButton(/^Page 4:/);
     expect(getHeading(substeps[3].title)).toBeOnTheScreen();
+  });
+
+  it('opens the last page when the saved sub-step was removed', async () => {
+    await renderLesson(substeps.length);
+    expect(getHeading(substeps.at(-1).title)).toBeOnTheScreen();
   });
 
   it('exposes only the current page to screen readers', async () => {
