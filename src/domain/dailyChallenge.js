@@ -5,7 +5,12 @@ import { subDays } from 'date-fns/subDays';
 import { createSeededRandom, shuffleArray } from '../cube/random';
 import { generateMoveScramble } from '../cube/scramble';
 import { computeChallengeTargetMs } from './challengeTarget';
-import { IDENTIFY_CASE_COUNT, createIdentifyQuestion, pickIdentifyCases } from './identifyCases';
+import {
+  IDENTIFY_CASE_COUNT,
+  createIdentifyQuestion,
+  isCaseBundled,
+  pickIdentifyCases,
+} from './identifyCases';
 import { formatLocalDate } from './localDate';
 import { QUESTIONS_BY_CATEGORY, QUIZ_QUESTIONS } from './quizQuestions';
 import { getEffectiveTimeMs } from './solveTime';
@@ -46,6 +51,12 @@ export const createDailyChallenge = (date, recentSolves) => {
   const payload = PAYLOAD_FACTORY_BY_TYPE[type](date, recentSolves);
   return { date, type, payload };
 };
+
+const isQuestionBundled = (questionId) => QUIZ_QUESTIONS.some(({ id }) => id === questionId);
+
+/** False when a content update has removed a question or an algorithm that `payload` refers to. */
+export const isChallengeBundled = ({ payload: { questionIds = [], cases = [] } }) =>
+  questionIds.every(isQuestionBundled) && cases.every(isCaseBundled);
 
 /** Returns the questions of a `quiz` or `identify` challenge. */
 export const getChallengeQuestions = ({ type, payload }) =>

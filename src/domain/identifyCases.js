@@ -29,6 +29,11 @@ export const pickIdentifyCases = (random) =>
     return { algorithmId, distractorIds };
   });
 
+export const isCaseBundled = ({ algorithmId, distractorIds }) =>
+  [algorithmId, ...distractorIds].every((id) =>
+    algorithms.some((algorithm) => algorithm.id === id),
+  );
+
 export const createIdentifyQuestion = ({ algorithmId, distractorIds }) => {
   const { category, description, moves } = getAlgorithm(algorithmId);
   // A trigger has no recognizable case diagram, so it is played instead.

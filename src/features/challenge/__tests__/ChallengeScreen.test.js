@@ -48,6 +48,21 @@ describe.each([
   });
 });
 
+describe('stored challenge after a content update', () => {
+  it.each([
+    ['question', 'quiz', { questionIds: ['concepts-basics-1', 'removed-1'] }],
+    ['algorithm', 'identify', { cases: [{ algorithmId: 'removed', distractorIds: ['pll-t'] }] }],
+    ['distractor', 'identify', { cases: [{ algorithmId: 'pll-t', distractorIds: ['removed'] }] }],
+  ])('can be completed when its %s was removed', async (_, type, payload) => {
+    const challenge = { date: DATE_BY_TYPE[type], type, payload };
+    await renderChallenge(type, () => [{ type: 'challengeOpened', challenge }]);
+
+    await attemptQuestions(type);
+
+    expect(getCompleteButton()).toBeEnabled();
+  });
+});
+
 describe('timed challenge', () => {
   it('keeps Complete disabled after a solve at the target time', async () => {
     await renderTimedChallenge();
