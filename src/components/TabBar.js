@@ -12,7 +12,10 @@ const TabBar = ({ tabs, selectedIndex, onSelect }) => {
   return (
     <View
       role="tablist"
-      style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}
+      style={[
+        tw`flex-row border-t border-border bg-surface pr-1`,
+        { paddingBottom: insets.bottom },
+      ]}
     >
       {tabs.map(({ name, icon }, index) => {
         const color = index === selectedIndex ? 'primary' : 'muted';
@@ -34,7 +37,7 @@ const TabBar = ({ tabs, selectedIndex, onSelect }) => {
               variant="label"
               color={color}
               allowFontScaling={false}
-              style={tw`text-[10px] leading-[12px] tracking-tight`}
+              style={tw`text-[10px] leading-[12px] tracking-[-0.35px]`}
             >
               {name}
             </AppText>
