@@ -65,7 +65,7 @@ const AlgorithmDetailScreen = ({ route }) => {
   return (
     <Screen
       title={algorithm.name}
-      subtitle={`${category.title} · ${countTurns(algorithm)} turns`}
+      subtitle={`${category.label} · ${countTurns(algorithm)} turns`}
       headerActions={<FavoriteButton algorithm={algorithm} />}
       footer={<PracticeBar algorithm={algorithm} />}
     >
@@ -76,7 +76,7 @@ const AlgorithmDetailScreen = ({ route }) => {
         />
       </View>
       <DescriptionCard algorithm={algorithm} />
-      <Notice message={category.glossary} />
+      <Notice title={category.title} message={category.glossary} />
       <SetupCard notation={getSetupNotation(algorithm)} />
     </Screen>
   );

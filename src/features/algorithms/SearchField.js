@@ -18,7 +18,10 @@ const SearchField = ({ query, onChange }) => (
       keyboardAppearance="dark"
       placeholderTextColor={COLORS.muted}
       selectionColor={COLORS.primary}
-      style={tw`min-h-12 rounded-xl border border-border bg-surface px-11 font-regular text-[16px] text-foreground`}
+      style={[
+        tw`min-h-12 rounded-xl border border-border bg-surface pl-11 font-regular text-[16px] text-foreground`,
+        query !== '' && tw`pr-11`,
+      ]}
     />
     <View style={tw`pointer-events-none absolute left-3`}>
       <Icon name="magnify" color="muted" />

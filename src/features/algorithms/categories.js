@@ -1,4 +1,4 @@
-/** By category id. `glossary` defines the terms that the category's descriptions use. */
+/** By category id. `glossary`, headed by `title`, defines the terms that the descriptions use. */
 export const CATEGORIES = {
   trigger: {
     label: 'Triggers',
