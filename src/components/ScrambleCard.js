@@ -13,18 +13,24 @@ import ScrambleFigure from './ScrambleFigure';
 import ScrambleText, { SCRAMBLE_ORIENTATION_TEXT } from './ScrambleText';
 import Touchable from './Touchable';
 
+// Larger text would push the timer off a short screen. The enlarged scramble scales in full.
 const COMPACT_LAYOUT = {
-  netWidth: 104,
+  netWidth: 100,
+  maxFontScale: 1.1,
   textClassNames: 'text-[15px] leading-[21px] tracking-tighter',
 };
 const REGULAR_LAYOUT = {
   netWidth: 152,
+  maxFontScale: 1.3,
+  buttonIcon: 'refresh',
   textClassNames: 'text-[19px] leading-[28px] tracking-tight',
 };
 
 /** `scramble` is null while one is being prepared. `onNewScramble` is optional. */
 const ScrambleCard = ({ scramble, onNewScramble }) => {
-  const { netWidth, textClassNames } = useIsCompact() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const { netWidth, maxFontScale, buttonIcon, textClassNames } = useIsCompact()
+    ? COMPACT_LAYOUT
+    : REGULAR_LAYOUT;
   const [isEnlarged, setIsEnlarged] = useState(false);
 
   if (scramble === null) {
@@ -39,22 +45,31 @@ const ScrambleCard = ({ scramble, onNewScramble }) => {
 
   return (
     <Card style={tw`gap-2 p-3`}>
-      <ScrambleText scramble={scramble} style={tw.style('text-center', textClassNames)} />
+      <ScrambleText
+        scramble={scramble}
+        maxFontSizeMultiplier={maxFontScale}
+        style={tw.style('text-center', textClassNames)}
+      />
       <View style={tw`flex-row items-center gap-2`}>
         <Touchable aria-label="Enlarge scramble" onPress={() => setIsEnlarged(true)}>
           <CubeNet facelets={facelets} width={netWidth} />
         </Touchable>
         <View style={tw`flex-1 gap-1.5`}>
-          <AppText variant="caption" color="muted" style={tw`text-center`}>
+          <AppText
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={maxFontScale}
+            style={tw`text-center`}
+          >
             {SCRAMBLE_ORIENTATION_TEXT}
           </AppText>
           {onNewScramble && (
             <Button
               variant="secondary"
-              icon="refresh"
+              icon={buttonIcon}
               label="New scramble"
               onPress={onNewScramble}
-              style={tw`min-h-11 gap-1.5 px-2`}
+              style={tw`min-h-11 gap-1.5 px-1`}
             />
           )}
         </View>

@@ -4,8 +4,8 @@ import AppText from './AppText';
 export const SCRAMBLE_ORIENTATION_TEXT = 'White top, green front';
 
 /** Notation that a screen reader speaks in words. `scramble` must be valid notation. */
-const ScrambleText = ({ scramble, style }) => (
-  <AppText variant="mono" aria-label={`Scramble: ${describeSequence(scramble)}`} style={style}>
+const ScrambleText = ({ scramble, ...textProps }) => (
+  <AppText variant="mono" aria-label={`Scramble: ${describeSequence(scramble)}`} {...textProps}>
     {scramble}
   </AppText>
 );

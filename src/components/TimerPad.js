@@ -22,10 +22,11 @@ const getHint = (phase, hasInspection) => {
  *
  * `onFinish({ timeMs, penalty })` fires once per solve, and `onActiveChange(isActive)` when the pad
  * leaves or returns to rest. At rest it shows `children` above `displayedSolve`, which defaults to
- * its own last result; null shows 0.00.
+ * its own last result; null shows 0.00. While `isDisabled`, no attempt starts.
  */
 const TimerPad = ({
   hasInspection = false,
+  isDisabled = false,
   displayedSolve,
   onFinish,
   onActiveChange,
@@ -35,6 +36,7 @@ const TimerPad = ({
   const [lastResult, setLastResult] = useState(null);
   const { timerState, sendEvent } = useSolveTimer({
     hasInspection,
+    isDisabled,
     onFinish: (result) => {
       setLastResult(result);
       onFinish(result);
@@ -56,8 +58,9 @@ const TimerPad = ({
         aria-label={hasInspection ? 'Start inspection' : 'Start timer'}
         aria-valuetext={idleSolve ? `Last time ${formatSolveResult(idleSolve)}` : undefined}
         aria-hidden={isFullScreen}
+        aria-disabled={isDisabled}
         sendEvent={sendEvent}
-        style={[tw`min-h-28`, style]}
+        style={[tw.style('min-h-28', isDisabled && 'opacity-40'), style]}
       >
         {!isFullScreen && (
           <>

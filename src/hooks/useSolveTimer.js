@@ -12,7 +12,7 @@ import { useHaptics } from './useHaptics';
  * Runs the timer state machine with its timeouts and haptics. Returns `{ timerState, sendEvent }`;
  * `sendEvent(type, touchMs)` takes the touch's own timestamp when a touch caused the event.
  */
-export const useSolveTimer = ({ hasInspection, onFinish }) => {
+export const useSolveTimer = ({ hasInspection, isDisabled, onFinish }) => {
   const triggerHaptic = useHaptics();
   const [timerState, setTimerState] = useState(IDLE_TIMER_STATE);
   // Queued touch events can arrive together, with no render between them.
@@ -20,6 +20,8 @@ export const useSolveTimer = ({ hasInspection, onFinish }) => {
   const { phase, pressInstant, inspectionInstant } = timerState;
 
   const sendEvent = (type, touchMs) => {
+    if (isDisabled && latestStateRef.current.phase === 'idle') return;
+
     const instant = { touchMs, clockMs: performance.now() };
     const nextState = reduceTimerState(latestStateRef.current, { type, instant, hasInspection });
     if (nextState === latestStateRef.current) return;

@@ -45,7 +45,7 @@ const HistorySummary = ({ solveCount }) => {
         <TrendChart />
       </Card>
       <StatisticsTable />
-      <Section title={formatCount(solveCount, 'solve')} detail="Swipe left to delete">
+      <Section title={formatCount(solveCount, 'solve')} detail="Swipe to delete">
         {!isPremium && <StorageLimitNote />}
       </Section>
     </View>

@@ -5,7 +5,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { tw } from '../../utils/tw';
 import { useSolveDeletion } from './useSolveDeletion';
 
-const CHIP_STYLE = tw`shrink grow px-2`;
+const CHIP_STYLE = tw`shrink grow px-1`;
 
 /** The chips for the solve just timed. Pressing a selected penalty removes it. */
 const SolveActions = ({ solve }) => {
@@ -40,14 +40,12 @@ const SolveActions = ({ solve }) => {
         style={CHIP_STYLE}
       />
       <Chip role="button" label="Delete" onPress={() => deleteWithUndo(solve)} style={CHIP_STYLE} />
-      {scramble !== '' && (
-        <Chip
-          role="button"
-          label="Best cross"
-          onPress={() => navigation.navigate('CrossHint', { scramble })}
-          style={CHIP_STYLE}
-        />
-      )}
+      <Chip
+        role="button"
+        label="Best cross"
+        onPress={() => navigation.navigate('CrossHint', { scramble })}
+        style={CHIP_STYLE}
+      />
     </>
   );
 };

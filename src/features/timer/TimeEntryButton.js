@@ -10,7 +10,7 @@ import { tw } from '../../utils/tw';
 const INVALID_TIME_MESSAGE = 'Enter a time above zero, such as 12.34, 1234 or 1:02.50.';
 
 /** Opens a form for a time from a physical timer. Closing the form keeps what was typed. */
-const TimeEntryButton = ({ onSubmit }) => {
+const TimeEntryButton = ({ disabled, onSubmit }) => {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
@@ -33,7 +33,12 @@ const TimeEntryButton = ({ onSubmit }) => {
 
   return (
     <>
-      <IconButton icon="keyboard-outline" label="Type in a time" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="keyboard-outline"
+        label="Type in a time"
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <BottomSheet title="Type in a time" onClose={() => setIsOpen(false)}>
           <TextField

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import StatTile from '../../components/StatTile';
 import TimerPad from '../../components/TimerPad';
 import { useDispatch, useSelector } from '../../contexts/StoreContext';
-import { formatSolveTime } from '../../domain/solveTime';
+import { formatSolveResult, formatSolveTime } from '../../domain/solveTime';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectSettings } from '../../store/selectors';
 import { tw } from '../../utils/tw';
@@ -18,13 +18,6 @@ import SolveActions from './SolveActions';
 import { selectBasicStatistics, selectNewestSolve } from './statisticsSelectors';
 import TimeEntryButton from './TimeEntryButton';
 import { useScrambleQueue } from './useScrambleQueue';
-
-const PersonalBestBadge = ({ labels }) => {
-  const text = `New best: ${labels.join(', ')}`;
-  useAnnouncement([text]);
-
-  return <Badge icon="trophy" label={text} style={tw`absolute -top-4 self-center`} />;
-};
 
 const TimerScreen = ({ navigation }) => {
   const dispatch = useDispatch();
@@ -41,14 +34,13 @@ const TimerScreen = ({ navigation }) => {
   const personalBests = lastSolve
     ? findPersonalBests(lastAttempt.previousStatistics, statistics)
     : [];
+  const personalBestText =
+    personalBests.length > 0 ? `New best: ${personalBests.join(', ')}` : null;
+  // This interrupts the pad's own announcement, so it repeats the time.
+  useAnnouncement(personalBestText ? [formatSolveResult(lastSolve), personalBestText] : []);
 
   const recordSolve = (result) => {
-    const { id } = dispatch({
-      type: 'solveRecorded',
-      ...result,
-      scramble: scramble ?? '',
-      source: 'timer',
-    });
+    const { id } = dispatch({ type: 'solveRecorded', ...result, scramble, source: 'timer' });
     setLastAttempt({ solveId: id, previousStatistics: statistics });
     advanceScramble();
   };
@@ -56,7 +48,7 @@ const TimerScreen = ({ navigation }) => {
   const headerActions = (
     <>
       <SessionButton />
-      <TimeEntryButton onSubmit={recordSolve} />
+      <TimeEntryButton disabled={scramble === null} onSubmit={recordSolve} />
       <IconButton icon="history" label="History" onPress={() => navigation.navigate('History')} />
     </>
   );
@@ -67,17 +59,20 @@ const TimerScreen = ({ navigation }) => {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={tw`grow gap-2 px-4 pb-3 pt-1`}
+        contentContainerStyle={tw`grow gap-2 px-4 pb-2 pt-1`}
       >
         <ScrambleCard scramble={scramble} onNewScramble={advanceScramble} />
         <TimerPad
           hasInspection={hasInspection}
+          isDisabled={scramble === null}
           displayedSolve={lastSolve}
           onFinish={recordSolve}
           onActiveChange={setIsPadActive}
-          style={tw`-mx-4`}
+          style={tw`-mx-4 pt-3`}
         >
-          {personalBests.length > 0 && <PersonalBestBadge labels={personalBests} />}
+          {personalBestText && (
+            <Badge icon="trophy" label={personalBestText} style={tw`absolute -top-4 self-center`} />
+          )}
         </TimerPad>
         <View style={tw`min-h-11 flex-row gap-2`}>
           {lastSolve && <SolveActions solve={lastSolve} />}

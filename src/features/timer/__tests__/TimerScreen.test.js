@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { timeSolve } from '../../../../test/timerTouches';
 import { seedSolves } from './seedSolves';
@@ -113,6 +114,18 @@ describe('personal best', () => {
     await renderAfterSolve(10_000, earlierTimesInSeconds);
 
     expect(screen.queryByText(/^New best/)).toBeNull();
+  });
+
+  it('announces the time and the mark together', async () => {
+    await seedSolves([10]);
+    await renderApp({ route: 'Timer' });
+    await fireEventAsync(screen.getByRole('button', { name: 'Start timer' }), 'accessibilityTap');
+    act(() => jest.advanceTimersByTime(9000));
+    await fireEventAsync(screen.getByRole('button', { name: 'Stop timer' }), 'accessibilityTap');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      '9.00. New best: Single',
+    );
   });
 
   it('removes the mark when a penalty makes the solve slower than the best', async () => {

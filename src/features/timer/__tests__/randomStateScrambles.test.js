@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { seedStorage } from '../../../../test/seedStorage';
-import { pressPad, releasePad } from '../../../../test/timerTouches';
+import { pressPad, releasePad, timeSolve, touchPad } from '../../../../test/timerTouches';
 import { useCubeSolver } from '../../../hooks/useCubeSolver';
 
 jest.mock('../../../hooks/useCubeSolver');
@@ -26,6 +26,28 @@ describe('random-state scrambles', () => {
     await renderWithPendingSearches();
 
     expect(screen.getByText('Preparing a scramble…')).toBeOnTheScreen();
+  });
+
+  it('does not start the timer until the first one is ready', async () => {
+    await renderWithPendingSearches();
+    touchPad(0, 400);
+
+    expect(screen.queryByRole('button', { name: 'Stop timer' })).toBeNull();
+  });
+
+  it('accepts no typed time until the first one is ready', async () => {
+    await renderWithPendingSearches();
+
+    expect(screen.getByRole('button', { name: 'Type in a time' })).toBeDisabled();
+  });
+
+  it('closes the running timer after a solve that empties the queue', async () => {
+    const searches = await renderWithPendingSearches();
+    await resolveSearch(searches[0], 'R U');
+    await timeSolve(10_000);
+
+    expect(screen.queryByRole('button', { name: 'Stop timer' })).toBeNull();
+    expect(screen.getByLabelText('Best: 10.00')).toBeOnTheScreen();
   });
 
   it('prepares the next one ahead', async () => {
