@@ -48,6 +48,14 @@ function* searchPhase1(context, { startNode, preMoves }, length, maxPhase2Length
   return null;
 }
 
+// Up to MAX_PHASE_2_LENGTH moves, one root without a pre-move reaches every solution, and the
+// others would repeat its work. The last is on the R-L axis, where a last-layer case has far fewer
+// phase 1 solutions to reject than on the U-D axis.
+const selectRoots = (roots, maxLength) =>
+  maxLength > MAX_PHASE_2_LENGTH
+    ? roots
+    : roots.filter((root) => root.preMoveLength === 0).slice(-1);
+
 /**
  * Yields between bounded batches of nodes. Returns notation text of at most `maxLength` moves, or
  * null when no such solution has a phase 2 of at most MAX_PHASE_2_LENGTH moves.
@@ -57,7 +65,7 @@ export function* searchSolution(facelets, { phase1, phase2 }, maxLength) {
   if (fault) throw new RangeError(`facelets must be solvable, got fault ${fault.code}`);
 
   const context = { phase1, phase2, counter: { nodeCount: 0 } };
-  const roots = createRoots(facelets, phase1);
+  const roots = selectRoots(createRoots(facelets, phase1), maxLength);
   // `depth` counts the pre-move and the moves of phase 1.
   for (let depth = 0; depth <= maxLength; depth += 1) {
     const maxPhase2Length = Math.min(maxLength - depth, MAX_PHASE_2_LENGTH);

@@ -71,6 +71,17 @@ describe('solveCube', () => {
     expect(countMoves(await solveWithFakeClock(SUPERFLIP_FACELETS, { batchMs: 1 }))).toBe(22);
   });
 
+  it.each([
+    ['H-perm', 'M2 U M2 U2 M2 U M2'],
+    ['Ua-perm', "R U' R U R U R U' R' U' R2"],
+  ])('solves the %s case before the timeout on a slow device', async (_, scramble) => {
+    const facelets = applyNotation(SOLVED_FACELETS, scramble);
+
+    expect(applyNotation(facelets, await solveWithFakeClock(facelets, { batchMs: 10 }))).toBe(
+      SOLVED_FACELETS,
+    );
+  });
+
   it('rejects with code timeout after 2 s', async () => {
     await expect(solveWithFakeClock(longFacelets, { delayMs: 2000 })).rejects.toMatchObject({
       code: 'timeout',
