@@ -15,7 +15,7 @@ const createOrientationStep = (facelets) => {
   return {
     facelets,
     moves: ROTATION_TO_TOP_BY_FACE[yellowFace],
-    explanation: `Start with ${hold}. Turn the whole cube so that yellow is on top: white is built on the bottom.`,
+    explanation: `Start with ${hold}. Turn the whole cube so that yellow is on top: you solve white on the bottom.`,
   };
 };
 

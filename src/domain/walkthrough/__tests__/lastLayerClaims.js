@@ -41,7 +41,7 @@ export const LAST_LAYER_CLAIMS = [
     /(\w+) corners? ha(?:s|ve) yellow on top/,
     ({ before }, count) => countYellow(before.topCorners) === parseCount(count),
   ],
-  [/the fish/, ({ before }) => countYellow(before.topCorners) === 1],
+  [/a fish shape/, ({ before }) => countYellow(before.topCorners) === 1],
   [
     /until the front left corner has yellow facing (\w+)/,
     ({ after }, word) => hasFrontLeftYellow(after, word),
@@ -53,11 +53,11 @@ export const LAST_LAYER_CLAIMS = [
   [/to finish the face/, ({ after }) => after.isFaceSolved('top')],
   [/count again/, ({ after }) => !after.isFaceSolved('top')],
   [
-    /(No|One|All four) sides? ha(?:s|ve) headlights(?:, two corners that show the same colour)?/,
+    /(No|One|All four) sides? ha(?:s|ve) headlights(?: \(two corners that show the same colour\))?/,
     ({ before }, count) => before.headlights.length === parseCount(count),
   ],
   [
-    /One side has (\w+) headlights: two corners that show the same colour/,
+    /One side has (\w+) headlights \(two corners that show the same colour\)/,
     ({ before: { headlights } }, color) => headlights.length === 1 && headlights[0].color === color,
   ],
   [/to put them at the back/, ({ after }) => after.headlights[0].side === 'back'],
@@ -79,7 +79,7 @@ export const LAST_LAYER_CLAIMS = [
   [/and at the back/, ({ before }) => before.isFaceSolved('back')],
   [/to move the other three edges/, ({ after }) => after.isFaceSolved('back')],
   [/That solves the cube|A PLL skip/, ({ after }) => isCubeSolved(after)],
-  [/They will need it once more/, ({ after }) => !isCubeSolved(after)],
+  [/You will need it once more/, ({ after }) => !isCubeSolved(after)],
   [
     /Yellow is up on (\w+) edges? and (\w+) corners?/,
     ({ before }, edgeCount, cornerCount) =>

@@ -6,9 +6,9 @@ const ALGORITHM_ID_BY_PHRASE = {
   'the right insert': 'f2l-26',
   'the left insert': 'left-insert',
   'the cross algorithm': 'oll-45',
-  'the Sune': 'oll-27',
-  'the Aa-perm': 'pll-aa',
-  'the Ua-perm': 'pll-ua',
+  'the Sune algorithm': 'oll-27',
+  'the Aa-perm algorithm': 'pll-aa',
+  'the Ua-perm algorithm': 'pll-ua',
 };
 
 const getMoves = (algorithmId) => getAlgorithm(algorithmId).moves;
@@ -34,7 +34,7 @@ export const MOVE_CLAIMS = [
   [/Turn the whole cube(?!.*then)/, ({ moves }) => /^[xyz]\S?$/.test(moves)],
   [/Turn the top(?=.*then)|then the whole cube/, ({ moves }) => /^U\S? y\S?$/.test(moves)],
   [/Turn the whole cube(?=.*then)|then the top/, ({ moves }) => /^y\S? U\S?$/.test(moves)],
-  [/(?<=(?:gap|petal|slot) )with `(.+)`/, ({ moves }, notation) => moves === notation],
+  [/(?:Do|(?<=centre )with) `(.+)`/, ({ moves }, notation) => moves === notation],
   [
     /This (\d)-move cross is as short as it gets/,
     ({ moves }, count) => moves.split(' ').length === Number(count),

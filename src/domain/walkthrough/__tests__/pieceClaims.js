@@ -5,6 +5,7 @@ import { isAtPosition, SIDES } from './cubeInspection';
 const hasColor = (piece, color) => Object.values(piece).includes(color);
 const isPetal = (piece) => piece.top === 'white';
 const getSide = (piece) => SIDES.find((side) => piece[side]);
+const getLiftingSide = (edge) => ['right', 'left', 'front'].find((side) => edge[side]);
 const isAboveSlot = (cube) => 'top' in cube.subject && cube.isBetweenOwnCenters(cube.subject);
 const isStuck = (cube) => !cube.subject.top && !cube.isSolved(cube.subject);
 
@@ -32,7 +33,7 @@ export const PIECE_CLAIMS = [
       before.getCenter('top') === top && before.getCenter('front') === front,
   ],
   [
-    /so that yellow is on top: white is built on the bottom/,
+    /so that yellow is on top: you solve white on the bottom/,
     ({ after }) => after.getCenter('top') === 'yellow',
   ],
   [/(?:Find the|[Tt]he) \w+-\w+ edge/, ({ before }) => !before.isSolved(before.subject)],
@@ -44,29 +45,28 @@ export const PIECE_CLAIMS = [
   [/white facing down/, ({ before }) => before.subject.bottom === 'white'],
   [/white facing up/, ({ before }) => before.subject.top === 'white'],
   [/white facing right/, ({ before }) => before.subject.right === 'white'],
-  [/until its white faces you/, ({ after }) => after.subject.front === 'white'],
-  [/to hold it in front/, ({ after }) => 'front' in after.subject],
-  [/for a gap on the (\w+)/, ({ after }, side) => !isPetal(after.getPieceAt(`top ${side}`))],
+  [/until its white side faces you/, ({ after }) => after.subject.front === 'white'],
+  [/to bring it to the front(?! right)/, ({ after }) => 'front' in after.subject],
   [
-    /to put a gap above it/,
-    ({ after }) => !isPetal(after.getPieceAt(`top ${getSide(after.subject)}`)),
+    /to move a petal out of its way/,
+    ({ after }) => !isPetal(after.getPieceAt(`top ${getLiftingSide(after.subject)}`)),
   ],
   [
-    /lift it into the gap|flip it into a petal/,
+    /to make it a petal: white up, beside the yellow centre/,
     ({ before, after }) =>
       isPetal(after.subject) &&
       after.topEdges.filter(isPetal).length > before.topEdges.filter(isPetal).length,
   ],
   [/until it is above the (\w+) centre/, ({ after }, color) => isAboveCenter(after, color)],
   [/(?<=petal )is above the (\w+) centre/, ({ before }, color) => isAboveCenter(before, color)],
-  [/send it down to its slot/, ({ after }) => after.isSolved(after.subject)],
+  [/send it down to the white centre/, ({ after }) => after.isSolved(after.subject)],
   [/until it is above its slot/, ({ before, after }) => !isAboveSlot(before) && isAboveSlot(after)],
   [
     /(?<=corner )is above its slot/,
     ({ before, after }) => isAboveSlot(before) && after.isSolved(after.subject),
   ],
   [
-    /to hold it at the front right/,
+    /to bring it to the front right/,
     ({ after }) => 'front' in after.subject && 'right' in after.subject,
   ],
   [
@@ -84,7 +84,7 @@ export const PIECE_CLAIMS = [
     /Every top edge has yellow/,
     ({ before }) => before.topEdges.every((edge) => hasColor(edge, 'yellow')),
   ],
-  [/is stuck/, ({ before }) => isStuck(before)],
+  [/is stuck below/, ({ before }) => isStuck(before)],
   [
     /(?:(?<=corner )is twisted|(?<=edge )is flipped) in its slot/,
     ({ before }) => isStuck(before) && before.isBetweenOwnCenters(before.subject),
@@ -93,7 +93,7 @@ export const PIECE_CLAIMS = [
     /is in the wrong slot/,
     ({ before }) => isStuck(before) && !before.isBetweenOwnCenters(before.subject),
   ],
-  [/lift it out(?: first)?/, ({ after }) => 'top' in after.subject],
+  [/lift it (?:to the top|out first)/, ({ after }) => 'top' in after.subject],
   [
     /Bring the four white edges to the bottom, each matching its centre/,
     ({ after }) =>

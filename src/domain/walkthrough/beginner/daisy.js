@@ -4,10 +4,12 @@ import { DF, FL, FR, UF, UL, UR } from '../positions';
 import { ROTATION_THEN_TOP_SETUPS } from '../setups';
 import { describePiece, describePiecePosition, describeSetup } from '../wording';
 
-const BOTTOM_EDGE_PURPOSES = {
-  rotationPurpose: 'to hold it in front',
-  topPurpose: 'to put a gap above it',
-};
+const TO_FRONT_PURPOSE = 'to bring it to the front';
+const WHITE_IN_FRONT_PURPOSE = 'until its white side faces you';
+const GAP_PURPOSE = 'to move a petal out of its way';
+const TOP_EDGE_PURPOSES = { rotationPurpose: TO_FRONT_PURPOSE, topPurpose: WHITE_IN_FRONT_PURPOSE };
+const MIDDLE_EDGE_PURPOSES = { rotationPurpose: WHITE_IN_FRONT_PURPOSE, topPurpose: GAP_PURPOSE };
+const BOTTOM_EDGE_PURPOSES = { rotationPurpose: TO_FRONT_PURPOSE, topPurpose: GAP_PURPOSE };
 
 // `gap` is the top edge position that must not hold a petal.
 const EDGE_CASES = [
@@ -16,19 +18,16 @@ const EDGE_CASES = [
     whiteIndex: FR[0],
     gap: UR,
     moves: 'R',
-    purposes: {
-      rotationPurpose: 'until its white faces you',
-      topPurpose: 'for a gap on the right',
-    },
-    instruction: 'is on the right, with white facing you: lift it into the gap',
+    purposes: MIDDLE_EDGE_PURPOSES,
+    observation: 'is on the right, white facing you',
   },
   {
     position: FL,
     whiteIndex: FL[0],
     gap: UL,
     moves: "L'",
-    purposes: { rotationPurpose: 'until its white faces you', topPurpose: 'for a gap on the left' },
-    instruction: 'is on the left, with white facing you: lift it into the gap',
+    purposes: MIDDLE_EDGE_PURPOSES,
+    observation: 'is on the left, white facing you',
   },
   {
     position: DF,
@@ -36,15 +35,15 @@ const EDGE_CASES = [
     gap: UF,
     moves: 'F2',
     purposes: BOTTOM_EDGE_PURPOSES,
-    instruction: 'is at the bottom front, with white facing down: lift it into the gap',
+    observation: 'is at the bottom front, white facing down',
   },
   {
     position: UF,
     whiteIndex: UF[1],
     gap: UF,
     moves: "F U' R",
-    purposes: { rotationPurpose: 'to hold it in front', topPurpose: 'until its white faces you' },
-    instruction: 'is at the top front, with white facing you: flip it into a petal',
+    purposes: TOP_EDGE_PURPOSES,
+    observation: 'is at the top front, white facing you',
   },
   {
     position: DF,
@@ -52,7 +51,7 @@ const EDGE_CASES = [
     gap: UF,
     moves: "F' U' R",
     purposes: BOTTOM_EDGE_PURPOSES,
-    instruction: 'is at the bottom front, with white facing you: lift it into the gap',
+    observation: 'is at the bottom front, white facing you',
   },
 ];
 
@@ -65,14 +64,15 @@ const matchWhiteEdge = (facelets) => {
   );
   if (!edgeCase) return null;
 
-  const { position, moves, purposes, instruction } = edgeCase;
+  const { position, moves, purposes, observation } = edgeCase;
   const edge = getPieceColors(facelets, position);
   return {
     moves,
     pieces: [edge],
     explainSetup: (step) =>
       `The ${describePiece(edge)} is at the ${describePiecePosition(step.facelets, edge)}. ${describeSetup(step.moves, purposes)}`,
-    explainMoves: () => `The ${describePiece(edge)} ${instruction} with \`${moves}\`.`,
+    explainMoves: () =>
+      `The ${describePiece(edge)} ${observation}. Do \`${moves}\` to make it a petal: white up, beside the yellow centre.`,
   };
 };
 

@@ -14,7 +14,7 @@ const matchAlignedCorners = (facelets) => {
     moves: '',
     pieces: getPieces(facelets, TOP_CORNERS),
     explainMoves: () =>
-      'All four sides have headlights. Turn the top until the corners match the centres.',
+      'All four sides have headlights (two corners that show the same colour). Turn the top until the corners match the centres.',
   };
 };
 
@@ -28,9 +28,9 @@ const matchBackHeadlights = (facelets, [aaPerm]) => {
     algorithmId: aaPerm.id,
     pieces: getPieces(facelets, [ULB, UBR]),
     explainSetup: () =>
-      `One side has ${headlights}: two corners that show the same colour. Turn the top to put them at the back.`,
+      `One side has ${headlights} (two corners that show the same colour). Turn the top to put them at the back.`,
     explainMoves: () =>
-      `The ${headlights} are at the back: do the Aa-perm to get headlights on all four sides.`,
+      `The ${headlights} are at the back: do the Aa-perm algorithm to get headlights on all four sides.`,
   };
 };
 
@@ -42,7 +42,7 @@ const matchNoHeadlights = (facelets, [aaPerm]) => {
     algorithmId: aaPerm.id,
     pieces: getPieces(facelets, TOP_CORNERS),
     explainMoves: () =>
-      'No side has headlights, two corners that show the same colour. Do the Aa-perm anyway, and look again.',
+      'No side has headlights (two corners that show the same colour). Do the Aa-perm algorithm anyway, and look again.',
   };
 };
 

@@ -13,7 +13,7 @@ const findUnsolvedEdges = (facelets) =>
 const describeOutcome = ({ facelets, moves }) =>
   isCubeSolved(applySequence(facelets, moves))
     ? 'That solves the cube.'
-    : 'They will need it once more.';
+    : 'You will need it once more.';
 
 const matchSolvedBackSide = (facelets, [uaPerm]) => {
   if (!isPieceSolved(facelets, getPieceColors(facelets, UB))) return null;
@@ -25,7 +25,7 @@ const matchSolvedBackSide = (facelets, [uaPerm]) => {
     pieces: findUnsolvedEdges(facelets),
     explainSetup: () => `${observation}. Turn the whole cube to put it at the back.`,
     explainMoves: (step) =>
-      `${observation} and at the back: do the Ua-perm to move the other three edges. ${describeOutcome(step)}`,
+      `${observation} and at the back: do the Ua-perm algorithm to move the other three edges. ${describeOutcome(step)}`,
   };
 };
 
@@ -37,7 +37,7 @@ const matchNoSolvedSide = (facelets, [uaPerm]) => {
     moves: uaPerm.moves,
     algorithmId: uaPerm.id,
     pieces: edges,
-    explainMoves: () => 'No side is solved yet. Do the Ua-perm anyway, and look again.',
+    explainMoves: () => 'No side is solved yet. Do the Ua-perm algorithm anyway, and look again.',
   };
 };
 

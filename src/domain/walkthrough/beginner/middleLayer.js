@@ -17,7 +17,7 @@ const matchEdgeAboveCenter = (facelets, [rightInsert, leftInsert]) => {
   const { face, side, algorithm } = target;
   const purposes = {
     topPurpose: `until it is above the ${getCenterName(facelets, 'F')} centre`,
-    rotationPurpose: 'to hold it in front',
+    rotationPurpose: 'to bring it to the front',
   };
   return {
     moves: algorithm.moves,

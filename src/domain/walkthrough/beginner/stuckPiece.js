@@ -2,7 +2,7 @@ import { getPieceColors, isPieceSolved } from '../../../cube/pieces';
 import { isSlotPiece } from '../positions';
 import { describePiece, describeSetup } from '../wording';
 
-const PURPOSES = { rotationPurpose: 'to hold it at the front right' };
+const PURPOSES = { rotationPurpose: 'to bring it to the front right' };
 
 /**
  * Returns the rule that lifts a wrong piece out of `position`, in the front right slot, with the
@@ -22,8 +22,8 @@ export const createStuckPieceRule =
       algorithmId: algorithm.id,
       pieces: [piece],
       explainSetup: ({ moves }) =>
-        `${observation}, and the ${describePiece(piece)} is stuck. ${describeSetup(moves, PURPOSES)}`,
+        `${observation}, and the ${describePiece(piece)} is stuck below. ${describeSetup(moves, PURPOSES)}`,
       explainMoves: () =>
-        `The ${describePiece(piece)} is ${fault}: lift it out with ${algorithmName}.`,
+        `The ${describePiece(piece)} is ${fault}: lift it to the top with ${algorithmName}.`,
     };
   };

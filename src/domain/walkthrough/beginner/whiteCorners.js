@@ -7,7 +7,7 @@ import { createStuckPieceRule } from './stuckPiece';
 
 const PURPOSES = {
   topPurpose: 'until it is above its slot',
-  rotationPurpose: 'to hold it at the front right',
+  rotationPurpose: 'to bring it to the front right',
 };
 
 const selectInsertion = ([topColor, rightColor], [rightTrigger, leftTrigger]) => {

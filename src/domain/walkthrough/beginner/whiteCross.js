@@ -12,7 +12,7 @@ const matchPetal = (facelets) => {
   const center = `the ${getCenterName(facelets, 'F')} centre`;
   const purposes = {
     topPurpose: `until it is above ${center}`,
-    rotationPurpose: 'to hold it in front',
+    rotationPurpose: 'to bring it to the front',
   };
   return {
     moves: 'F2',
@@ -20,7 +20,7 @@ const matchPetal = (facelets) => {
     explainSetup: ({ moves }) =>
       `Find the ${describeColors(petal)} petal. ${describeSetup(moves, purposes)}`,
     explainMoves: () =>
-      `The ${describeColors(petal)} petal is above ${center}: send it down to its slot with \`F2\`.`,
+      `The ${describeColors(petal)} petal is above ${center}: send it down to the white centre with \`F2\`.`,
   };
 };
 

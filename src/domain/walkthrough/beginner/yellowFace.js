@@ -7,7 +7,11 @@ import { describeSetup } from '../wording';
 // Indexed by the count of corners with yellow on top.
 const CORNER_CASES = [
   { yellowIndex: UFL[2], direction: 'left', observation: 'No corner has yellow on top' },
-  { yellowIndex: UFL[0], direction: 'up', observation: 'One corner has yellow on top: the fish' },
+  {
+    yellowIndex: UFL[0],
+    direction: 'up',
+    observation: 'One corner has yellow on top: a fish shape',
+  },
   { yellowIndex: UFL[1], direction: 'you', observation: 'Two corners have yellow on top' },
 ];
 
@@ -26,7 +30,7 @@ const matchFrontLeftCorner = (facelets, [sune]) => {
     explainSetup: ({ moves }) =>
       `${observation}. ${describeSetup(moves, { topPurpose: `until the ${alignment}` })}`,
     explainMoves: (step) =>
-      `${observation}. The ${alignment}, so do the Sune ${describeOutcome(step)}.`,
+      `${observation}. The ${alignment}, so do the Sune algorithm ${describeOutcome(step)}.`,
   };
 };
 
