@@ -33,16 +33,23 @@ const CubeViewer = ({ facelets, turn, view = 'corner', theme }) => {
           aria-label={describeCube(facelets)}
           accessibilityHint="Drag to look around, pinch to zoom"
           collapsable={false}
-          style={tw`absolute inset-0 overflow-hidden`}
+          style={tw`flex-1 overflow-hidden`}
         >
-          <TurningCube facelets={facelets} turn={turn} camera={camera} theme={theme} />
+          <View style={tw`absolute inset-0`}>
+            <TurningCube facelets={facelets} turn={turn} camera={camera} theme={theme} />
+          </View>
         </View>
       </GestureDetector>
-      <View style={tw`pointer-events-none absolute bottom-0 left-0`}>
-        <AppText aria-hidden variant="caption" color="muted" style={tw`text-[12px] leading-[15px]`}>
-          {describeHold(facelets).replace(', ', ',\n')}
-        </AppText>
-      </View>
+      <AppText
+        aria-hidden
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={1.15}
+        style={tw`text-center text-[12px] leading-[15px]`}
+      >
+        {describeHold(facelets)}
+        {view === 'below' && ' · seen from below'}
+      </AppText>
       {isAdjusted && (
         <IconButton
           icon="cube-scan"

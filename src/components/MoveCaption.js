@@ -12,15 +12,16 @@ const describeCurrentMove = ({ moves, currentMoveIndex, direction }) => {
 
 /**
  * The current move in words, and the step counter. Screen readers hear every turn, also when
- * `isNotationHidden`, since speech replaces the animation for them.
+ * `isNotationHidden`, since speech replaces the animation for them. `spokenNote` joins that
+ * announcement, because on iOS a second one would interrupt it.
  */
-const MoveCaption = ({ playback, isLarge, isNotationHidden }) => {
+const MoveCaption = ({ playback, spokenNote, isLarge, isNotationHidden }) => {
   const description = describeCurrentMove(playback);
   const stepNumber = playback.currentMoveIndex + 1;
-  useAnnouncement(playback.turn ? [description, `Step ${stepNumber}`] : []);
+  useAnnouncement(playback.turn ? [description, `Step ${stepNumber}`, spokenNote] : []);
 
   return (
-    <View style={isLarge ? tw`items-center` : tw`flex-1`}>
+    <View style={isLarge && tw`items-center`}>
       <AppText variant="overline" color="muted">
         Step {stepNumber}/{playback.moveCount}
       </AppText>

@@ -44,10 +44,15 @@ const TransportButtons = ({ playback, buttonStyle }) => {
 };
 
 /** The caption, the transport buttons and the speed slider; `isLarge` gives each its own row. */
-const PlaybackControls = ({ playback, isLarge = false, isNotationHidden = false }) => {
+const PlaybackControls = ({ playback, spokenNote, isLarge = false, isNotationHidden = false }) => {
   const { speed, setSpeed } = playback;
   const caption = (
-    <MoveCaption playback={playback} isLarge={isLarge} isNotationHidden={isNotationHidden} />
+    <MoveCaption
+      playback={playback}
+      spokenNote={spokenNote}
+      isLarge={isLarge}
+      isNotationHidden={isNotationHidden}
+    />
   );
 
   return isLarge ? (
@@ -60,9 +65,9 @@ const PlaybackControls = ({ playback, isLarge = false, isNotationHidden = false 
     </Card>
   ) : (
     <Card style={tw`gap-1 p-1.5`}>
-      <View style={tw`flex-row items-end px-2`}>
+      <View style={tw`px-1.5`}>
         {caption}
-        <SpeedLabel value={speed} />
+        <SpeedLabel value={speed} style={tw`absolute right-1.5 top-0`} />
       </View>
       <View style={tw`flex-row`}>
         <TransportButtons playback={playback} />

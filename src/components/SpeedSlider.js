@@ -7,8 +7,13 @@ const MIN_SPEED = 0.25;
 const MAX_SPEED = 2;
 const SPEED_STEP = 0.25;
 
-export const SpeedLabel = ({ value }) => (
-  <AppText aria-hidden variant="mono" color="muted" style={tw`min-w-11 text-right text-[14px]`}>
+export const SpeedLabel = ({ value, style }) => (
+  <AppText
+    aria-hidden
+    variant="mono"
+    color="muted"
+    style={[tw`min-w-11 text-right text-[14px] leading-[18px]`, style]}
+  >
     {value}×
   </AppText>
 );

@@ -41,7 +41,12 @@ const StepLink = ({ step: { lessonId, algorithmId }, style }) => {
       style={[tw`items-center justify-center`, style]}
     >
       <Icon name={icon} size={22} color="primary" />
-      <AppText variant="label" color="primary" style={tw`text-[12px] leading-[16px]`}>
+      <AppText
+        variant="label"
+        color="primary"
+        maxFontSizeMultiplier={1.15}
+        style={tw`text-[12px] leading-[16px]`}
+      >
         {shortName}
       </AppText>
     </Touchable>
