@@ -18,8 +18,8 @@ import { useSolverActions } from './useSolverActions';
 
 const describeRemainingRuns = (runCount) => {
   if (runCount === Infinity) return undefined;
-  if (runCount === 0) return 'No free solves left today';
-  return `${formatCount(runCount, 'free solve')} left today`;
+  if (runCount === 0) return 'No solver runs left today';
+  return `${formatCount(runCount, 'solver run')} left today`;
 };
 
 const DraftButtons = ({ draft }) => (
@@ -58,9 +58,9 @@ const EnterCubeScreen = ({ navigation }) => {
   const triggerHaptic = useHaptics();
   const draft = useCubeDraft();
   const solver = useSolverActions(draft);
-  const check = useEntryCheck(draft, (faultyFace) => {
+  const check = useEntryCheck(draft, (faultyFaces) => {
     triggerHaptic('error');
-    setFace(faultyFace);
+    if (!faultyFaces.includes(face)) setFace(faultyFaces[0]);
   });
 
   return (

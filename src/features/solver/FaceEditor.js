@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { replaceFacelets } from '../../cube/faceletEdits';
 import { FACES } from '../../cube/facelets';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -8,17 +9,35 @@ import { tw } from '../../utils/tw';
 import ColorPalette from './ColorPalette';
 import FaceGrid from './FaceGrid';
 
-const COMPACT_SWATCH_SIZE = 32;
-const REGULAR_SWATCH_SIZE = 40;
-const MIN_FACELET_SIZE = 44;
-const FACELET_SHARE_OF_HEIGHT = 0.078;
+// The reserved width and height are what Enter Cube needs for everything but the 3×3 facelets.
+const COMPACT_LAYOUT = {
+  swatchSize: 32,
+  minFaceletSize: 44,
+  reservedWidth: 188,
+  reservedHeight: 436,
+};
+const REGULAR_LAYOUT = {
+  swatchSize: 40,
+  minFaceletSize: 56,
+  reservedWidth: 70,
+  reservedHeight: 566,
+};
+const MAX_FACELET_SIZE = 96;
+
+const useFaceletSize = ({ minFaceletSize, reservedWidth, reservedHeight }) => {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const faceSize = Math.min(width - reservedWidth, height - top - bottom - reservedHeight);
+  return Math.min(MAX_FACELET_SIZE, Math.max(minFaceletSize, Math.floor(faceSize / 3)));
+};
 
 /** The selected face and the palette, which flanks it on a short screen. */
 const FaceEditor = ({ facelets, face, highlightedIndexes, onChange }) => {
   const [selectedColor, setSelectedColor] = useState(FACES[0]);
   const triggerHaptic = useHaptics();
   const isCompact = useIsCompact();
-  const { height } = useWindowDimensions();
+  const layout = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const faceletSize = useFaceletSize(layout);
 
   const paintFacelet = (faceletIndex) => {
     triggerHaptic('selection');
@@ -27,7 +46,7 @@ const FaceEditor = ({ facelets, face, highlightedIndexes, onChange }) => {
 
   const paletteProps = {
     facelets,
-    swatchSize: isCompact ? COMPACT_SWATCH_SIZE : REGULAR_SWATCH_SIZE,
+    swatchSize: layout.swatchSize,
     selectedColor,
     onSelect: setSelectedColor,
   };
@@ -35,7 +54,7 @@ const FaceEditor = ({ facelets, face, highlightedIndexes, onChange }) => {
     <FaceGrid
       facelets={facelets}
       face={face}
-      faceletSize={Math.max(MIN_FACELET_SIZE, Math.round(height * FACELET_SHARE_OF_HEIGHT))}
+      faceletSize={faceletSize}
       highlightedIndexes={highlightedIndexes}
       onFaceletPress={paintFacelet}
     />

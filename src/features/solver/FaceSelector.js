@@ -14,6 +14,8 @@ import { ENTRY_ORDER, NAME_BY_FACE, getAdjacentFace, getNextFace } from './entry
 
 const COMPACT_FACE_SIZE = 44;
 const REGULAR_FACE_SIZE = 52;
+// Larger text wraps in the column beside the net, and pushes the face off the screen.
+const MAX_FONT_SCALE = 1.15;
 
 const describeFaceHold = (face) =>
   `${formatColorName(face)} centre\nfacing you,\n${COLOR_NAME_BY_FACE[getAdjacentFace(face, 'top')]} on top`;
@@ -67,10 +69,14 @@ const FaceSelector = ({ facelets, selectedFace, onSelect }) => {
       </View>
       <View style={tw`flex-1 justify-between gap-1`}>
         <View style={tw`gap-1`}>
-          <AppText variant="overline" color="muted">
+          <AppText variant="overline" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {NAME_BY_FACE[selectedFace]} face
           </AppText>
-          <AppText variant="label" style={tw`text-[14px] leading-[19px]`}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={tw`text-[14px] leading-[19px]`}
+          >
             {describeFaceHold(selectedFace)}
           </AppText>
         </View>
@@ -79,7 +85,12 @@ const FaceSelector = ({ facelets, selectedFace, onSelect }) => {
           onPress={() => selectFace(getNextFace(selectedFace))}
           style={tw`flex-row items-center justify-center rounded-xl bg-raised pl-2`}
         >
-          <AppText variant="label" color={nextColor} style={tw`shrink text-[14px]`}>
+          <AppText
+            variant="label"
+            color={nextColor}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={tw`shrink text-[14px]`}
+          >
             Next face
           </AppText>
           <Icon name="chevron-right" size={20} color={nextColor} />

@@ -35,10 +35,10 @@ const FaultSheet = ({ fault, facelets, highlightedFacelets, onRepair, onClose })
         label="Edit stickers"
         variant={repair ? 'secondary' : 'primary'}
         onPress={onClose}
-        style={tw`flex-1`}
+        style={tw`grow`}
       />
       {repair && (
-        <Button label="Fix" icon="auto-fix" onPress={() => onRepair(repair)} style={tw`flex-1`} />
+        <Button label="Fix" icon="auto-fix" onPress={() => onRepair(repair)} style={tw`grow`} />
       )}
     </View>
   );

@@ -34,10 +34,14 @@ const WORDING_BY_CODE = {
   },
 };
 
+// The no-break space keeps a count on the same line as its color.
+const formatColorCount = (facelets, color) =>
+  `${countFacelets(facelets, color)}\u00A0${COLOR_NAME_BY_FACE[color]}`;
+
 const describeColorCounts = (facelets) => {
   const formatCounts = (isListed) =>
     FACES.filter((color) => isListed(countFacelets(facelets, color)))
-      .map((color) => `${countFacelets(facelets, color)} ${COLOR_NAME_BY_FACE[color]}`)
+      .map((color) => formatColorCount(facelets, color))
       .join(', ');
   const surplus = formatCounts((count) => count > FACELETS_PER_FACE);
   const shortage = formatCounts((count) => count < FACELETS_PER_FACE);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { UNSET_FACELET, isCubeSolved } from '../../cube/facelets';
 import { dimFacelets } from '../../cube/pieces';
 import { validateFacelets } from '../../cube/validation';
-import { BLANK_FACELETS, getFaceAtIndex, isCenterIndex } from './entryFaces';
+import { BLANK_FACELETS, ENTRY_ORDER, getFaceAtIndex, isCenterIndex } from './entryFaces';
 
 const getHighlights = (facelets, fault) => {
   const highlightedIndexes = (fault?.faceletIndexes ?? []).filter(
@@ -17,12 +17,16 @@ const getHighlights = (facelets, fault) => {
   };
 };
 
-const getFirstFaultyFace = (facelets, fault) =>
-  getFaceAtIndex(getHighlights(facelets, fault).highlightedIndexes[0] ?? fault.faceletIndexes[0]);
+/** Returns, in entry order, the faces with a highlighted facelet, or else with an unset one. */
+const getFaultyFaces = (facelets, fault) => {
+  const { highlightedIndexes } = getHighlights(facelets, fault);
+  const indexes = highlightedIndexes.length > 0 ? highlightedIndexes : fault.faceletIndexes;
+  return ENTRY_ORDER.filter((face) => indexes.some((index) => getFaceAtIndex(index) === face));
+};
 
 /**
  * Validates and repairs the draft. It reports nothing until `checkEntry()` is called. A failed
- * check calls `onFault(face)`; `fault` then follows every edit until the net is valid or cleared.
+ * check calls `onFault(faces)`; `fault` then follows every edit until the net is valid or cleared.
  */
 export const useEntryCheck = ({ facelets, changeDraft }, onFault) => {
   // The last outcome: `{ status, facelets }`, with status `invalid`, `solved` or `repaired`.
@@ -39,7 +43,7 @@ export const useEntryCheck = ({ facelets, changeDraft }, onFault) => {
     if (!currentFault && !isCubeSolved(facelets)) return true;
     setOutcome({ status: currentFault ? 'invalid' : 'solved', facelets });
     setIsSheetRequested(true);
-    if (currentFault) onFault(getFirstFaultyFace(facelets, currentFault));
+    if (currentFault) onFault(getFaultyFaces(facelets, currentFault));
     return false;
   };
 

@@ -59,6 +59,19 @@ describe('entering facelets', () => {
 
     expect(await readStoredFacelets()).toBe(SCRAMBLED_FACELETS);
   });
+
+  it('discards the undo history when all data is reset', async () => {
+    await renderEntry(SCRAMBLED_FACELETS);
+    await pressButton('Clear');
+    await openTab('Home');
+    await pressButton('Settings');
+    await pressButton(/^Reset all data/);
+    await pressButton('Erase everything');
+    await pressButton('Go back');
+    await openTab('Solver');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
 });
 
 describe('validation', () => {
@@ -78,13 +91,22 @@ describe('validation', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it('opens the first faulty face with its facelet highlighted', async () => {
-    await renderEntry(editSolvedCube({ 19: 'D', 28: 'F' }));
+  it('keeps the selected face when it is faulty', async () => {
+    await renderEntry();
+    await pressButton('Next face');
     await pressButton('Solve');
     await pressButton('Edit stickers');
 
-    expect(screen.getByRole('button', { name: /check this one/ })).toHaveAccessibleName(
-      'Sticker bottom middle, white, check this one',
+    expect(screen.getByRole('radio', { name: /^Edit the right face/ })).toBeChecked();
+  });
+
+  it('opens the first faulty face with its facelet highlighted', async () => {
+    await renderEntry(editSolvedCube({ 10: 'D', 32: 'R' }));
+    await pressButton('Solve');
+    await pressButton('Edit stickers');
+
+    expect(screen.getByRole('button', { name: /^Sticker top middle/ })).toHaveAccessibleName(
+      'Sticker top middle, yellow, check this one',
     );
   });
 

@@ -31,7 +31,7 @@ describe('free solver runs', () => {
     await findSolution();
     await pressButton('Go back');
 
-    expect(screen.getByText('2 free solves left today')).toBeOnTheScreen();
+    expect(screen.getByText('2 solver runs left today')).toBeOnTheScreen();
   });
 
   it('opens Upgrade instead of a fourth run', async () => {
@@ -47,7 +47,7 @@ describe('free solver runs', () => {
   it("does not count yesterday's runs", async () => {
     await renderSolver(createThreeRuns({ timestamp: getTimestampDaysAgo(1) }));
 
-    expect(screen.getByText('3 free solves left today')).toBeOnTheScreen();
+    expect(screen.getByText('3 solver runs left today')).toBeOnTheScreen();
   });
 
   it('allows a fourth run with premium', async () => {
