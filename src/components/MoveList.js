@@ -47,16 +47,24 @@ const MoveButton = ({ move, moveIndex, status, isGrid, onPress }) => (
 
 const MemoizedMoveButton = memo(MoveButton);
 
-/** One row that scrolls sideways, or a grid of at most `rowCount` rows. Follows the current move. */
-const MoveList = ({ playback: { moves, currentMoveIndex, showMove }, rowCount = 1 }) => {
+/**
+ * The moves from `startIndex` up to `endIndex`, as one row that scrolls sideways or as a grid of at
+ * most `rowCount` rows. Follows the current move.
+ */
+const MoveList = ({
+  playback: { moves, currentMoveIndex, showMove },
+  rowCount = 1,
+  startIndex = 0,
+  endIndex = moves.length,
+}) => {
   const scrollViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const isGrid = rowCount > 1 && moves.length > GRID_COLUMN_COUNT;
 
   const scrollToCurrentMove = useCallback(() => {
-    const offset = getScrollOffset(currentMoveIndex, isGrid);
+    const offset = getScrollOffset(currentMoveIndex - startIndex, isGrid);
     scrollViewRef.current?.scrollTo({ ...offset, animated: !isMotionReduced });
-  }, [currentMoveIndex, isGrid, isMotionReduced]);
+  }, [currentMoveIndex, startIndex, isGrid, isMotionReduced]);
   useEffect(scrollToCurrentMove, [scrollToCurrentMove]);
 
   return (
@@ -70,12 +78,12 @@ const MoveList = ({ playback: { moves, currentMoveIndex, showMove }, rowCount = 
         style={{ maxHeight: rowCount * MOVE_SIZE }}
         contentContainerStyle={isGrid ? tw`flex-row flex-wrap` : tw`grow justify-center`}
       >
-        {moves.map((move, moveIndex) => (
+        {moves.slice(startIndex, endIndex).map((move, offset) => (
           <MemoizedMoveButton
-            key={moveIndex}
+            key={startIndex + offset}
             move={move}
-            moveIndex={moveIndex}
-            status={getMoveStatus(moveIndex, currentMoveIndex)}
+            moveIndex={startIndex + offset}
+            status={getMoveStatus(startIndex + offset, currentMoveIndex)}
             isGrid={isGrid}
             onPress={showMove}
           />

@@ -1,17 +1,24 @@
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
+import { isRotation } from '../../cube/notation';
 import { canUseSolutionMethod } from '../../domain/freeTier';
 import { useIsPremium } from '../../hooks/useIsPremium';
+import { formatCount } from '../../utils/formatCount';
 import ScramblePlayer from './ScramblePlayer';
+import { useScrambleTimeline } from './useScrambleTimeline';
+
+const describeCrossLength = ({ moves }) =>
+  formatCount(moves.filter((move) => !isRotation(move)).length, 'move');
 
 const CrossHintScreen = ({ navigation, route }) => {
   const { scramble } = route.params;
+  const timeline = useScrambleTimeline(scramble, 'cross');
   const canUseCfop = canUseSolutionMethod('cfop', useIsPremium());
 
   return (
     <Screen
       title="Best cross"
-      subtitle="For this scramble"
+      subtitle={timeline && describeCrossLength(timeline)}
       headerActions={
         <Button
           variant="text"
@@ -29,7 +36,7 @@ const CrossHintScreen = ({ navigation, route }) => {
     >
       <ScramblePlayer
         scramble={scramble}
-        methodId="cross"
+        timeline={timeline}
         emptyTitle="The cross is already solved"
         finishMessage="That is the cross. Repeat the scramble, and try to plan all of it before your first turn."
       />

@@ -4,9 +4,9 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { ICON_BY_TONE } from '../../components/tones';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { describeSequence } from '../../utils/moveDescriptions';
 import { tw } from '../../utils/tw';
 import { describeFault } from './faultMessages';
+import ScrambleSummary from './ScrambleSummary';
 
 const StatusRow = ({ tone, title, actionLabel, onAction }) => {
   useAnnouncement([title]);
@@ -21,21 +21,6 @@ const StatusRow = ({ tone, title, actionLabel, onAction }) => {
     </Card>
   );
 };
-
-const ScrambleCard = ({ scramble }) => (
-  <Card style={tw`px-3 py-1.5`}>
-    <AppText variant="caption" color="muted">
-      Scramble · white top, green front
-    </AppText>
-    <AppText
-      variant="mono"
-      aria-label={describeSequence(scramble)}
-      style={tw`text-[13px] leading-[18px]`}
-    >
-      {scramble}
-    </AppText>
-  </Card>
-);
 
 /** The most urgent fact about the net: a failure, the result of a check, its scramble or a tip. */
 const EntryStatus = ({ draft, check, solver }) => {
@@ -67,7 +52,7 @@ const EntryStatus = ({ draft, check, solver }) => {
       />
     );
   }
-  if (draft.scramble) return <ScrambleCard scramble={draft.scramble} />;
+  if (draft.scramble) return <ScrambleSummary scramble={draft.scramble} />;
   if (solver.hasLastRun) return null;
   return (
     <AppText variant="caption" color="muted" style={tw`text-center`}>

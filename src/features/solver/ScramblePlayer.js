@@ -1,25 +1,20 @@
-import { useMemo } from 'react';
 import EmptyState from '../../components/EmptyState';
-import ScrambleText from '../../components/ScrambleText';
-import { getScrambleFacelets } from '../../domain/scrambleFacelets';
-import { buildTimeline } from '../../domain/walkthrough/timeline';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useKeepAwakeWhileFocused } from '../../hooks/useKeepAwakeWhileFocused';
 import { tw } from '../../utils/tw';
+import ScrambleSummary from './ScrambleSummary';
 import WalkthroughPlayer from './WalkthroughPlayer';
 
-/** `scramble` and its walkthrough in `methodId`. `emptyTitle` shows when that needs no move. */
-const ScramblePlayer = ({ scramble, methodId, emptyTitle, finishMessage }) => {
+/** `scramble` and its `timeline`. `emptyTitle` shows when that needs no move. */
+const ScramblePlayer = ({ scramble, timeline, emptyTitle, finishMessage }) => {
   useKeepAwakeWhileFocused();
-  const timeline = useMemo(() => {
-    const facelets = getScrambleFacelets(scramble);
-    return facelets && buildTimeline(facelets, methodId);
-  }, [scramble, methodId]);
+  const isCompact = useIsCompact();
 
   if (!timeline) {
     return (
       <EmptyState
         icon="alert-circle-outline"
-        title="This scramble can't be read"
+        title="This scramble can’t be read"
         message="It is not 3×3 notation. Go back and pick another solve."
       />
     );
@@ -35,10 +30,7 @@ const ScramblePlayer = ({ scramble, methodId, emptyTitle, finishMessage }) => {
   }
   return (
     <>
-      <ScrambleText
-        scramble={scramble}
-        style={tw`px-4 pb-1 text-[13px] leading-[18px] text-muted`}
-      />
+      <ScrambleSummary scramble={scramble} isCaptionHidden={isCompact} style={tw`mx-4 mt-1`} />
       <WalkthroughPlayer timeline={timeline} finishMessage={finishMessage} />
     </>
   );

@@ -3,15 +3,19 @@ import Screen from '../../components/Screen';
 import { canUseSolutionMethod } from '../../domain/freeTier';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import ScramblePlayer from './ScramblePlayer';
+import { useScrambleTimeline } from './useScrambleTimeline';
 
 const TITLE = 'CFOP walkthrough';
 
-const ScrambleWalkthroughScreen = ({ route }) =>
-  canUseSolutionMethod('cfop', useIsPremium()) ? (
+const ScrambleWalkthroughScreen = ({ route }) => {
+  const { scramble } = route.params;
+  const timeline = useScrambleTimeline(scramble, 'cfop');
+
+  return canUseSolutionMethod('cfop', useIsPremium()) ? (
     <Screen title={TITLE} subtitle="For this scramble" isScrollable={false}>
       <ScramblePlayer
-        scramble={route.params.scramble}
-        methodId="cfop"
+        scramble={scramble}
+        timeline={timeline}
         emptyTitle="This cube is already solved"
       />
     </Screen>
@@ -22,5 +26,6 @@ const ScrambleWalkthroughScreen = ({ route }) =>
       upgradeReason="cfop"
     />
   );
+};
 
 export default ScrambleWalkthroughScreen;

@@ -44,7 +44,7 @@ const StageChip = ({ stage, status, ...touchableProps }) => {
 };
 
 /** One chip for each stage of a timeline; the row scrolls to follow `currentStageId`. */
-const StageChips = ({ stages, currentStageId, playback }) => {
+const StageChips = ({ stages, currentStageId, stepIndex, onSelect }) => {
   const scrollViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const [offsetByStageId, setOffsetByStageId] = useState({});
@@ -71,9 +71,9 @@ const StageChips = ({ stages, currentStageId, playback }) => {
           <StageChip
             key={stage.id}
             stage={stage}
-            status={getStageStatus(stage, currentStageId, playback.stepIndex)}
+            status={getStageStatus(stage, currentStageId, stepIndex)}
             onLayout={(event) => recordOffset(stage.id, event.nativeEvent.layout)}
-            onPress={() => playback.showStep(stage.startIndex)}
+            onPress={() => onSelect(stage)}
           />
         ))}
       </ScrollView>

@@ -1,10 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import MoveList from '../../components/MoveList';
 import NotationText from '../../components/NotationText';
 import PlaybackControls from '../../components/PlaybackControls';
 import { getCurrentStep, getHighlightedFacelets } from '../../domain/walkthrough/timeline';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePlayback } from '../../hooks/usePlayback';
+import { getSpokenText } from '../../utils/inlineNotation';
 import { tw } from '../../utils/tw';
 import StageChips from './StageChips';
 import StepViewer from './StepViewer';
@@ -17,25 +20,44 @@ const StepExplanation = ({ text }) => {
   const isCompact = useIsCompact();
 
   return (
-    <View
-      aria-live="polite"
-      style={tw.style('justify-center', isCompact ? 'min-h-[54px]' : 'min-h-[74px]')}
-    >
+    <View style={tw.style('justify-center', isCompact ? 'min-h-[54px]' : 'min-h-[74px]')}>
       <NotationText text={text} variant={isCompact ? 'caption' : 'body'} />
     </View>
   );
 };
 
+// Starts at the move before the stage, which is the current move until the stage's first turn. Ends
+// with `step`, so that the upcoming moves are the explained ones.
+const getListedRange = (stages, step) => ({
+  startIndex: Math.max(0, stages.find(({ id }) => id === step.stageId).startIndex - 1),
+  endIndex: step.endIndex,
+});
+
 /** Plays `timeline`, which must have a step, with the options of usePlayback. Fills its parent. */
 const WalkthroughPlayer = ({ timeline, finishMessage = SOLVED_MESSAGE, ...playbackOptions }) => {
-  const { startFacelets, moves, stages } = timeline;
+  const { startFacelets, moves, steps, stages } = timeline;
   const playback = usePlayback({ startFacelets, moves, ...playbackOptions });
   const hasLargeControls = useWindowDimensions().height >= LARGE_CONTROLS_MIN_WINDOW_HEIGHT;
   const step = getCurrentStep(timeline, playback);
   const isFinished = playback.stepIndex === moves.length;
   const hasMultipleStages = stages.length > 1;
-  // The list of a whole solve ends with this step, so its upcoming moves are the explained ones.
-  const listedMoves = hasMultipleStages ? moves.slice(0, step.endIndex) : moves;
+  const listedRange = hasMultipleStages ? getListedRange(stages, step) : {};
+
+  /** Returns the spoken explanation that begins at `stepIndex`; undefined in the middle of a step. */
+  const getSpokenExplanation = (stepIndex) => {
+    if (stepIndex === moves.length) return finishMessage;
+    const startingStep = steps.find(({ startIndex }) => startIndex === stepIndex);
+    return startingStep && getSpokenText(startingStep.explanation);
+  };
+
+  // An explanation that a turn leads to is spoken with that turn, through `spokenNote`.
+  const [jumpIndex, setJumpIndex] = useState(playback.stepIndex);
+  useAnnouncement([getSpokenExplanation(jumpIndex)]);
+
+  const selectStage = ({ startIndex }) => {
+    playback.showStep(startIndex);
+    setJumpIndex(startIndex);
+  };
 
   return (
     <View style={tw`flex-1`}>
@@ -43,18 +65,26 @@ const WalkthroughPlayer = ({ timeline, finishMessage = SOLVED_MESSAGE, ...playba
         <StageChips
           stages={stages}
           currentStageId={isFinished ? null : step.stageId}
-          playback={playback}
+          stepIndex={playback.stepIndex}
+          onSelect={selectStage}
         />
       )}
-      <View style={tw`flex-1 gap-1.5 px-4 pb-2`}>
-        <MoveList playback={{ ...playback, moves: listedMoves }} />
-        <StepExplanation text={isFinished ? finishMessage : step.explanation} />
-        <StepViewer
-          step={step}
-          facelets={getHighlightedFacelets(timeline, playback)}
-          turn={playback.turn}
+      <View style={tw.style('flex-1 gap-1.5 px-4 pb-2', !hasMultipleStages && 'pt-2')}>
+        <MoveList key={step.stageId} playback={playback} {...listedRange} />
+        {/* Scrolls only when large text leaves the cube less than its minimum height. */}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`grow gap-1.5`}>
+          <StepExplanation text={isFinished ? finishMessage : step.explanation} />
+          <StepViewer
+            step={step}
+            facelets={getHighlightedFacelets(timeline, playback)}
+            turn={playback.turn}
+          />
+        </ScrollView>
+        <PlaybackControls
+          playback={playback}
+          spokenNote={getSpokenExplanation(playback.stepIndex + playback.direction)}
+          isLarge={hasLargeControls}
         />
-        <PlaybackControls playback={playback} isLarge={hasLargeControls} />
       </View>
     </View>
   );

@@ -26,6 +26,12 @@ describe('CrossHint', () => {
     expect(moves).toEqual(['z2', "L'", "F'"]);
   });
 
+  it('counts the moves of the cross without the rotation', async () => {
+    await renderRoute('CrossHint');
+
+    expect(screen.getByText('2 moves')).toBeOnTheScreen();
+  });
+
   it('opens Upgrade for the full solve on the free tier', async () => {
     const navigation = await renderRoute('CrossHint');
     await pressButton('Full solve');
@@ -52,7 +58,7 @@ describe('CrossHint', () => {
   it('says so when the scramble is not notation', async () => {
     await renderRoute('CrossHint', { scramble: 'R++ D--' });
 
-    expect(screen.getByText("This scramble can't be read")).toBeOnTheScreen();
+    expect(screen.getByText('This scramble can’t be read')).toBeOnTheScreen();
   });
 });
 

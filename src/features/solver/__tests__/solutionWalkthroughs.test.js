@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createPremiumAction } from '../../../../test/actions';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { readStoredState, seedStorage } from '../../../../test/seedStorage';
@@ -94,6 +95,31 @@ describe('beginner', () => {
     await renderSolution([createStepAction('beginner', 1)]);
 
     expect(screen.getAllByRole('button', { name: /^Move \d+:/ })).toHaveLength(7);
+  });
+
+  it('lists only the last move of the earlier stages', async () => {
+    await renderSolution([createStepAction('beginner', 14)]);
+    const [firstButton] = screen.getAllByRole('button', { name: /^Move \d+:/ });
+
+    expect(firstButton).toHaveAccessibleName(/^Move 14:/);
+  });
+
+  it("speaks the next explanation in one announcement with a step's last move", async () => {
+    await renderSolution([createStepAction('beginner', 0)]);
+    await pressButton('Next move');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Roll the cube, half turn\. Step 1\. The yellow edges form a line/),
+    );
+  });
+
+  it('speaks the first explanation of a pressed stage', async () => {
+    await renderSolution([createStepAction('beginner', 0)]);
+    await pressButton('Last edges');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^The blue side is solved/),
+    );
   });
 
   it('disables the chip of a stage that the cube did not need', async () => {
