@@ -71,3 +71,19 @@ test('stopping with two fingers records one solve, ended by the first', async ({
   await tapButton(page, 'History');
   await expect(page.getByRole('button', { name: /^Solve \d/ })).toHaveText([/^8\.00/]);
 });
+
+test('a double tap on the delete icon of a session does not confirm the deletion', async ({
+  page,
+}) => {
+  await seedUserData(page, [{ type: 'timerSessionCreated', name: 'Blind' }]);
+  await openTimer(page);
+  await tapButton(page, 'Session: Blind');
+  const { x, y } = await getCenter(page.getByRole('button', { name: 'Delete Blind' }));
+
+  await page.touchscreen.tap(x, y);
+  await page.getByRole('heading', { name: 'Delete session?' }).waitFor();
+  await page.touchscreen.tap(x, y);
+  await tapButton(page, 'Close');
+
+  await expect(page.getByRole('radio', { name: /^Blind/ })).toBeVisible();
+});

@@ -19,7 +19,7 @@ const SessionButton = () => {
         aria-label={`Session: ${name}`}
         accessibilityHint="Switch, create, rename or delete sessions"
         onPress={() => setIsOpen(true)}
-        style={tw`mr-1 max-w-[36%] justify-center`}
+        style={tw`mr-1 max-w-[33%] justify-center`}
       >
         <View style={tw`flex-row items-center rounded-full bg-raised py-1.5 pl-3 pr-1.5`}>
           <AppText variant="label" numberOfLines={1} style={tw`shrink`}>

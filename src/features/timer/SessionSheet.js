@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import { useDispatch, useSelector } from '../../contexts/StoreContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectActiveSession, selectSessionSummaries } from '../../store/solveSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { tw } from '../../utils/tw';
@@ -24,6 +25,9 @@ const SessionSheet = ({ onClose }) => {
   const [{ mode, editedSession }, setStep] = useState({ mode: 'list' });
   const otherNames = sessions.filter(({ id }) => id !== editedSession?.id).map(({ name }) => name);
   const isList = mode === 'list';
+
+  // A step replaces the focused control, which a screen reader does not report.
+  useAnnouncement([!isList && TITLE_BY_MODE[mode]]);
 
   const showList = () => setStep({ mode: 'list' });
 
@@ -94,8 +98,17 @@ const SessionSheet = ({ onClose }) => {
           <AppText color="muted">
             {`“${editedSession.name}” holds ${formatCount(editedSession.solveCount, 'solve')}. Deleting it cannot be undone.`}
           </AppText>
-          <Button variant="danger" label="Delete session" onPress={handleDelete} />
-          <Button variant="secondary" label="Cancel" onPress={showList} />
+          {/* One row, below where the delete icons were, so that a double tap cannot confirm. */}
+          <View style={tw`flex-row gap-3`}>
+            <Button variant="secondary" label="Cancel" onPress={showList} style={tw`flex-1`} />
+            <Button
+              variant="danger"
+              label="Delete"
+              aria-label="Delete session"
+              onPress={handleDelete}
+              style={tw`flex-1`}
+            />
+          </View>
         </>
       )}
     </BottomSheet>

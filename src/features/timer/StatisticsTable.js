@@ -14,6 +14,19 @@ import { selectBasicStatistics, selectExtendedStatistics } from './statisticsSel
 const LOCKED_LABEL = 'Ao50, Ao100, mean, deviation';
 const ROW_STYLE = tw`flex-row items-center border-t border-border py-1.5`;
 const VALUE_STYLE = tw`w-[36%] text-right`;
+// Keeps a time of 10 minutes or more on one line at 320 points.
+const MAX_TIME_FONT_SCALE = 1.25;
+
+const TimeCell = ({ timeMs, color }) => (
+  <AppText
+    variant="mono"
+    color={color}
+    maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+    style={VALUE_STYLE}
+  >
+    {formatSolveTime(timeMs)}
+  </AppText>
+);
 
 const StatisticRow = ({ statistic: { label, currentMs, bestMs } }) => (
   <View
@@ -24,16 +37,8 @@ const StatisticRow = ({ statistic: { label, currentMs, bestMs } }) => (
     <AppText variant="label" style={tw`flex-1`}>
       {label}
     </AppText>
-    <AppText variant="mono" style={VALUE_STYLE}>
-      {formatSolveTime(currentMs)}
-    </AppText>
-    <AppText
-      variant="mono"
-      color={Number.isFinite(bestMs) ? 'primary' : 'foreground'}
-      style={VALUE_STYLE}
-    >
-      {formatSolveTime(bestMs)}
-    </AppText>
+    <TimeCell timeMs={currentMs} />
+    <TimeCell timeMs={bestMs} color={Number.isFinite(bestMs) ? 'primary' : 'foreground'} />
   </View>
 );
 
@@ -42,7 +47,7 @@ const SummaryRow = ({ label, timeMs }) => (
     <AppText variant="label" style={tw`flex-1`}>
       {label}
     </AppText>
-    <AppText variant="mono">{formatSolveTime(timeMs)}</AppText>
+    <TimeCell timeMs={timeMs} />
   </View>
 );
 
