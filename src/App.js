@@ -4,6 +4,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { JetBrainsMono_600SemiBold } from '@expo-google-fonts/jetbrains-mono/600SemiBold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,6 +26,9 @@ const FONTS = {
   ...MaterialCommunityIcons.font,
 };
 
+// By default the splash screen hides at the first native view, before the saved state has loaded.
+SplashScreen.preventAutoHideAsync();
+
 const App = ({ services, navigationRef }) => {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
@@ -32,17 +36,22 @@ const App = ({ services, navigationRef }) => {
     return null;
   }
 
+  const handleRenderError = (error) => {
+    SplashScreen.hide();
+    services.reportRenderError?.(error);
+  };
+
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-background`}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <ErrorBoundary onError={services.reportRenderError}>
+        <ErrorBoundary onError={handleRenderError}>
           <ServicesContext value={services}>
             <ToastProvider>
               <StoreProvider>
                 <EntitlementRefresher />
                 <ImmersiveModeProvider>
-                  <AppNavigator ref={navigationRef} />
+                  <AppNavigator ref={navigationRef} onReady={SplashScreen.hide} />
                   <ToastHost />
                 </ImmersiveModeProvider>
               </StoreProvider>

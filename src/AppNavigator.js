@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createTabNavigator } from './components/createTabNavigator';
 import { ROUTES } from './features/routes';
+import { useReducedMotion } from './hooks/useReducedMotion';
 import { COLORS } from './utils/tw';
 
 const Stack = createNativeStackNavigator();
@@ -23,15 +24,19 @@ const Tabs = () => (
   </Tab.Navigator>
 );
 
-const AppNavigator = ({ ref }) => (
-  <NavigationContainer ref={ref} theme={NAVIGATION_THEME}>
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      {ROUTES.filter(({ tabIcon }) => !tabIcon).map(({ name, component, options }) => (
-        <Stack.Screen key={name} name={name} component={component} options={options} />
-      ))}
-    </Stack.Navigator>
-  </NavigationContainer>
-);
+const AppNavigator = ({ ref, onReady }) => {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  return (
+    <NavigationContainer ref={ref} theme={NAVIGATION_THEME} onReady={onReady}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {ROUTES.filter(({ tabIcon }) => !tabIcon).map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
 
 export default AppNavigator;

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { openTab, renderApp } from '../../test/renderApp';
 
 it("keeps a tab's state while another tab is open", async () => {
@@ -10,4 +11,12 @@ it("keeps a tab's state while another tab is open", async () => {
   await openTab('Algorithms');
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('sune');
+});
+
+it('fades between screens when reduced motion is on', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+
+  const { navigation } = await renderApp({ route: 'History' });
+
+  expect(navigation.getCurrentOptions().animation).toBe('fade');
 });
