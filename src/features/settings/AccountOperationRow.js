@@ -17,7 +17,7 @@ const AccountOperationRow = ({ title, confirmationMessage, operation, ...rowProp
       await operation(context);
     } catch (error) {
       const message = getPremiumMessage(error.code);
-      showToast({ tone: 'danger', title: `Couldn't ${title.toLowerCase()}`, message });
+      showToast({ tone: 'danger', title: `Couldn’t ${title.toLowerCase()}`, message });
     }
     setStatus('idle');
   };

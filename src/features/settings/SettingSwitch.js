@@ -3,9 +3,9 @@ import ListRow from '../../components/ListRow';
 import { useDispatch, useSelector } from '../../contexts/StoreContext';
 import { useHaptics } from '../../hooks/useHaptics';
 import { selectSettings } from '../../store/selectors';
-import { COLORS } from '../../utils/tw';
+import { COLORS, tw } from '../../utils/tw';
 
-const TRACK_COLORS = { false: COLORS.raised, true: COLORS.success };
+const TRACK_COLORS = { false: tw.color('muted/60'), true: COLORS.success };
 
 /** The whole row is the switch for touch and screen readers; the native control only shows it. */
 const SettingSwitch = ({ settingName, ...rowProps }) => {
@@ -25,7 +25,7 @@ const SettingSwitch = ({ settingName, ...rowProps }) => {
           value={isOn}
           trackColor={TRACK_COLORS}
           thumbColor={COLORS.foreground}
-          activeThumbColor={COLORS.foreground}
+          ios_backgroundColor={TRACK_COLORS.false}
         />
       </View>
     </ListRow>

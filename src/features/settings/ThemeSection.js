@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CubeViewer from '../../components/CubeViewer';
 import Section from '../../components/Section';
 import CUBE_THEMES from '../../content/cubeThemes.json';
-import { useDispatch } from '../../contexts/StoreContext';
+import { useDispatch, useSelector } from '../../contexts/StoreContext';
 import { applyNotation, SOLVED_FACELETS } from '../../cube/facelets';
 import { canUseTheme } from '../../domain/freeTier';
 import { useCubeTheme } from '../../hooks/useCubeTheme';
 import { useIsPremium } from '../../hooks/useIsPremium';
+import { selectSettings } from '../../store/selectors';
 import { tw } from '../../utils/tw';
 import ThemeOption from './ThemeOption';
 
@@ -21,13 +21,13 @@ const ThemeSection = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const isPremium = useIsPremium();
-  const [previewTheme, setPreviewTheme] = useState(useCubeTheme());
+  const activeTheme = useCubeTheme();
+  const storedThemeId = useSelector((state) => selectSettings(state).theme);
+  const previewTheme = CUBE_THEMES.find(({ id }) => id === storedThemeId) ?? activeTheme;
 
   // A locked theme is stored too: useCubeTheme applies it as soon as premium is active.
-  const selectTheme = (theme) => {
-    setPreviewTheme(theme);
+  const selectTheme = (theme) =>
     dispatch({ type: 'settingsChanged', settings: { theme: theme.id } });
-  };
 
   return (
     <Section title="Cube theme">
@@ -35,11 +35,7 @@ const ThemeSection = () => {
         <View style={tw`h-36`}>
           <CubeViewer facelets={PREVIEW_FACELETS} theme={previewTheme} />
         </View>
-        <View
-          role="radiogroup"
-          aria-label="Cube theme"
-          style={tw`flex-row flex-wrap justify-center`}
-        >
+        <View role="radiogroup" aria-label="Cube theme" style={tw`flex-row flex-wrap`}>
           {CUBE_THEMES.map((theme) => (
             <ThemeOption
               key={theme.id}

@@ -20,6 +20,15 @@ describe('cube theme', () => {
     expect((await readStoredState()).profile.theme).toBe('neon');
   });
 
+  it('selects the default theme after a reset', async () => {
+    await seedStorage([createPremiumAction()]);
+    await renderApp({ route: 'Settings' });
+    await selectTheme('Neon');
+    await pressButton('Reset all data');
+    await pressButton('Erase everything');
+    expect(await screen.findByRole('radio', { name: 'Classic' })).toBeChecked();
+  });
+
   it('offers the upgrade for a locked theme', async () => {
     await renderApp({ route: 'Settings' });
     await selectTheme('Neon, premium');
