@@ -13,7 +13,7 @@
       <h1>Delete your account</h1>
       <p>
         This erases your email address and purchase records from our server straight away, and signs
-        you out on every device. It can't be undone.
+        you out on every device. It can’t be undone.
       </p>
       <noscript><p>Turn on JavaScript to use this page.</p></noscript>
 

@@ -1,7 +1,7 @@
-const UNAVAILABLE_MESSAGE = "We couldn't reach the server. Try again in a moment.";
+const UNAVAILABLE_MESSAGE = 'We couldn’t reach the server. Try again in a moment.';
 const MESSAGE_BY_ERROR_CODE = {
-  invalidRequest: "That doesn't look right. Check it and try again.",
-  invalidCode: "That code isn't right. Check the email and try again.",
+  invalidRequest: 'That doesn’t look right. Check it and try again.',
+  invalidCode: 'That code isn’t right. Check the email and try again.',
   expiredCode: 'That code has expired. Get a new one.',
   tooManyAttempts: 'Too many wrong tries. Get a new code.',
   rateLimited: 'Too many requests. Try again later.',

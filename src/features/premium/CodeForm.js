@@ -4,44 +4,40 @@ import { SIGN_IN_CODE_LENGTH, signInCodeSchema } from '../../../server/src/signI
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
-import { usePremiumOperation } from '../../hooks/usePremiumOperation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { requestSignInCode, signIn } from '../../store/premium/accountOperations';
-import { getPremiumMessage } from '../../utils/premiumMessages';
 import { tw } from '../../utils/tw';
+import { useSignInForm } from './useSignInForm';
 
 const CodeForm = ({ email, onSignedIn, onChangeEmail }) => {
-  const [text, setText] = useState('');
-  const [validationMessage, setValidationMessage] = useState();
   const [hasResentCode, setHasResentCode] = useState(false);
-  const { runOperation, activeOperation, errorCode } = usePremiumOperation();
+  const { fieldProps, parseField, clearField, runOperation, activeOperation } =
+    useSignInForm(signInCodeSchema);
+  const message = `We sent a ${hasResentCode ? 'new' : `${SIGN_IN_CODE_LENGTH}-digit`} code to ${email}.`;
+
+  useAnnouncement([message]);
 
   const submitCode = async () => {
-    const { data: code, error } = signInCodeSchema.safeParse(text);
-    setValidationMessage(error?.issues[0].message);
-    if (!error && (await runOperation(signIn, email, code))) {
+    const code = parseField();
+    if (code && (await runOperation(signIn, email, code))) {
       onSignedIn();
     }
   };
 
   const resendCode = async () => {
-    setValidationMessage(undefined);
+    clearField();
     if (await runOperation(requestSignInCode, email)) {
-      setText('');
       setHasResentCode(true);
     }
   };
 
   return (
     <>
-      <AppText color="muted" aria-live="polite">
-        We sent a {hasResentCode ? 'new' : `${SIGN_IN_CODE_LENGTH}-digit`} code to {email}.
-      </AppText>
+      <AppText color="muted">{message}</AppText>
       <TextField
         label="Code"
-        value={text}
-        onChangeText={setText}
+        {...fieldProps}
         onSubmitEditing={submitCode}
-        errorMessage={validationMessage ?? (errorCode && getPremiumMessage(errorCode))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,21 +1,19 @@
-import { useState } from 'react';
 import { emailSchema } from '../../../server/src/signInSchemas';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
-import { usePremiumOperation } from '../../hooks/usePremiumOperation';
 import { requestSignInCode } from '../../store/premium/accountOperations';
-import { getPremiumMessage } from '../../utils/premiumMessages';
+import { useSignInForm } from './useSignInForm';
 
 const EmailForm = ({ initialEmail, onCodeSent }) => {
-  const [text, setText] = useState(initialEmail);
-  const [validationMessage, setValidationMessage] = useState();
-  const { runOperation, activeOperation, errorCode } = usePremiumOperation();
+  const { fieldProps, parseField, runOperation, activeOperation } = useSignInForm(
+    emailSchema,
+    initialEmail,
+  );
 
   const submitEmail = async () => {
-    const { data: email, error } = emailSchema.safeParse(text);
-    setValidationMessage(error?.issues[0].message);
-    if (!error && (await runOperation(requestSignInCode, email))) {
+    const email = parseField();
+    if (email && (await runOperation(requestSignInCode, email))) {
       onCodeSent(email);
     }
   };
@@ -27,10 +25,8 @@ const EmailForm = ({ initialEmail, onCodeSent }) => {
       </AppText>
       <TextField
         label="Email address"
-        value={text}
-        onChangeText={setText}
+        {...fieldProps}
         onSubmitEditing={submitEmail}
-        errorMessage={validationMessage ?? (errorCode && getPremiumMessage(errorCode))}
         placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"

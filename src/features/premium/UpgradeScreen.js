@@ -17,7 +17,7 @@ const UpgradeScreen = ({ navigation, route }) => {
 
   const startOperation = (operation) => {
     lastOperationRef.current = operation;
-    runOperation(operation);
+    runOperation(operation, { isCanceled: () => !navigation.isFocused() });
   };
 
   const startRestore = useEffectEvent(() => startOperation(restorePremium));
@@ -32,7 +32,10 @@ const UpgradeScreen = ({ navigation, route }) => {
   }
   if (errorCode === 'unauthorized') {
     return (
-      <SignInSheet onSignedIn={() => runOperation(lastOperationRef.current)} onClose={closeSheet} />
+      <SignInSheet
+        onSignedIn={() => startOperation(lastOperationRef.current)}
+        onClose={closeSheet}
+      />
     );
   }
   return (

@@ -16,7 +16,7 @@ export const BENEFITS = [
 
 /** Explains the limit that opened the sheet, keyed by the route's `reason` parameter. */
 export const LIMIT_MESSAGE_BY_REASON = {
-  solverRuns: `You've used today's ${FREE_SOLVER_RUNS_PER_DAY} free solver runs. You get ${FREE_SOLVER_RUNS_PER_DAY} more tomorrow.`,
+  solverRuns: `You’ve used today’s ${FREE_SOLVER_RUNS_PER_DAY} free solver runs. You get ${FREE_SOLVER_RUNS_PER_DAY} more tomorrow.`,
   autoPlay: `Free auto play stops at move ${FREE_AUTO_PLAY_MOVE_COUNT}. You can still step through the rest.`,
   algorithms: 'This algorithm is part of Premium.',
   practice: 'Drills beyond the free triggers are part of Premium.',

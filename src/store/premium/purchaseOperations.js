@@ -38,8 +38,11 @@ export const refreshEntitlement = async (context) => {
   }
 };
 
-/** Opens checkout only if the account lacks premium and the server can verify this store's receipt. */
-export const purchasePremium = async (context) => {
+/**
+ * Opens checkout only if the account lacks premium, the server can verify this store's receipt, and
+ * `isCanceled()` is still false when the server has responded.
+ */
+export const purchasePremium = async (context, { isCanceled } = {}) => {
   const { api, billing } = context;
   const account = await queryAccount(context);
   if (account.premium) {
@@ -48,6 +51,9 @@ export const purchasePremium = async (context) => {
   const { stores } = await api.getHealth();
   if (!stores.includes(billing.store)) {
     throw new PremiumError('checkoutUnavailable');
+  }
+  if (isCanceled?.()) {
+    throw new PremiumError('cancelled');
   }
   const purchase = await queryStore(context, billing.purchase);
   await submitReceipt(context, purchase).catch(ignorePremiumError);

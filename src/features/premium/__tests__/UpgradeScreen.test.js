@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { ACCOUNT_OWNERSHIP, STORE_PURCHASE } from '../../../../test/premiumServices';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { PremiumError } from '../../../domain/PremiumError';
@@ -46,10 +46,30 @@ describe('after Unlock is pressed', () => {
     expect(await screen.findByText('Premium is unlocked')).toBeOnTheScreen();
   });
 
+  it('does not open checkout when the sheet is closed before the server responds', async () => {
+    let resolveHealth;
+    api.getHealth.mockReturnValue(new Promise((resolve) => (resolveHealth = resolve)));
+    await completeSignIn();
+    await pressButton('Close');
+    await act(async () => resolveHealth({ stores: ['apple'] }));
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it('does not open checkout when the sheet is closed during sign-in', async () => {
+    let resolveSignIn;
+    api.verifyCode.mockReturnValue(new Promise((resolve) => (resolveSignIn = resolve)));
+    await submitEmail();
+    await fireEventAsync.changeText(screen.getByLabelText('Code'), '123456');
+    await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await pressButton('Close');
+    await act(async () => resolveSignIn({ token: 'token-1', userId: 'user-1' }));
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
   it.each([
-    ['cancelled', /haven't been charged/],
+    ['cancelled', /haven’t been charged/],
     ['pending', /waiting for approval/],
-    ['failed', /store couldn't complete/],
+    ['failed', /store couldn’t complete/],
   ])('shows the message for a %s checkout', async (code, expectedMessage) => {
     billing.purchase.mockRejectedValue(new PremiumError(code));
     await completeSignIn();
@@ -57,7 +77,7 @@ describe('after Unlock is pressed', () => {
   });
 
   it.each([
-    ['invalidCode', /code isn't right/],
+    ['invalidCode', /code isn’t right/],
     ['expiredCode', /code has expired/],
     ['tooManyAttempts', /Too many wrong tries/],
     ['offline', "You're offline — try again when connected"],
@@ -71,6 +91,12 @@ describe('after Unlock is pressed', () => {
     await submitEmail('ann.example.com');
     expect(screen.getByText(/Enter an email address like/)).toBeOnTheScreen();
     expect(api.requestCode).not.toHaveBeenCalled();
+  });
+
+  it('explains an address that the mail server rejects', async () => {
+    api.requestCode.mockRejectedValue(new PremiumError('invalidRequest'));
+    await submitEmail();
+    expect(await screen.findByText(/couldn’t send a code to that address/)).toBeOnTheScreen();
   });
 
   it('resends the code to the normalized address', async () => {
