@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import { Alert } from 'react-native';
+import { Alert, NativeModules } from 'react-native';
 import App from '../src/App';
 import { deviceServices } from '../src/services/deviceServices';
 import { createDevServices } from './devServices';
@@ -20,10 +19,13 @@ const showCheckoutAlert = () =>
     );
   });
 
+// Unlike Expo's `hostUri`, the bundle URL is set in a debug build as well as in Expo Go.
+const { scriptURL } = NativeModules.SourceCode.getConstants();
+
 const services = {
   ...deviceServices,
   ...createDevServices({
-    hostname: new URL(`http://${Constants.expoConfig.hostUri}`).hostname,
+    hostname: new URL(scriptURL).hostname,
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
     chooseOutcome: showCheckoutAlert,
   }),
