@@ -1,10 +1,15 @@
 import * as Sentry from '@sentry/react-native';
 
+// Sentry parses a message line that contains a path as a frame; such a frame has no `colno`.
+const redactStacktrace = ({ frames }) => ({
+  frames: frames.filter(({ colno }) => colno !== undefined),
+});
+
 // An error message can quote user input, so only the error's type and stack are reported.
 const redactException = ({ type, stacktrace, mechanism }) => ({
   type,
   value: '[redacted]',
-  stacktrace,
+  stacktrace: stacktrace && redactStacktrace(stacktrace),
   mechanism,
 });
 
@@ -37,6 +42,8 @@ export const startCrashReporting = ({ dsn, release }) => {
     sendClientReports: false,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
+    // When true, a log message gets a synthetic exception and passes beforeSend.
+    attachStacktrace: false,
     beforeSend: (event) => (event.exception ? redactEvent(event) : null),
   });
 };

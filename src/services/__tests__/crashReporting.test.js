@@ -1,38 +1,92 @@
 import * as Sentry from '@sentry/react-native';
-import { startCrashReporting } from '../crashReporting';
+import { reportRenderError, startCrashReporting } from '../crashReporting';
+import { fetchOverHttp, startSentryReceiver } from './sentryReceiver';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
+describe('without a DSN', () => {
+  beforeAll(() => startCrashReporting({ dsn: undefined }));
 
-const STACKTRACE = { frames: [{ function: 'renameSession' }] };
-const ERROR_EVENT = {
-  user: { email: 'secret@example.com' },
-  breadcrumbs: [{ message: 'secret' }],
-  request: { url: 'secret' },
-  extra: { name: 'secret' },
-  contexts: { device: { name: 'secret' } },
-  exception: { values: [{ type: 'TypeError', value: 'secret', stacktrace: STACKTRACE }] },
-};
+  it('does not start Sentry', () => {
+    expect(Sentry.getClient()).toBeUndefined();
+  });
 
-const getSentryOptions = () => {
-  startCrashReporting({ dsn: 'https://key@sentry.example.com/1', release: 'quarterturn@1.0.0' });
-  return Sentry.init.mock.calls[0][0];
-};
-
-it('does not start Sentry without a DSN', () => {
-  startCrashReporting({ dsn: undefined });
-  expect(Sentry.init).not.toHaveBeenCalled();
+  it('ignores a render error', () => {
+    expect(() => reportRenderError(new TypeError('render failed'))).not.toThrow();
+  });
 });
 
-it('removes user content from an event', () => {
-  expect(JSON.stringify(getSentryOptions().beforeSend(ERROR_EVENT))).not.toContain('secret');
-});
+describe('with a DSN', () => {
+  const defaultErrorHandler = jest.fn();
+  let receiver;
 
-it('keeps the error type and stack trace', () => {
-  expect(getSentryOptions().beforeSend(ERROR_EVENT).exception.values).toMatchObject([
-    { type: 'TypeError', stacktrace: STACKTRACE },
-  ]);
-});
+  /** Resolves when Sentry, having flushed its event, passes `error` to the default handler. */
+  const throwUnhandledError = (error) =>
+    new Promise((resolve) => {
+      defaultErrorHandler.mockImplementationOnce(resolve);
+      global.ErrorUtils.reportError(error);
+    });
 
-it('drops an event that has no exception', () => {
-  expect(getSentryOptions().beforeSend({ message: 'log line' })).toBeNull();
+  // An envelope has three lines: its header, the item's header and the event.
+  const getReceivedEvents = () =>
+    receiver.envelopes.map((envelope) => JSON.parse(envelope.split('\n')[2]));
+
+  beforeAll(async () => {
+    receiver = await startSentryReceiver();
+    // With __DEV__ set, Sentry also posts each stack trace to Metro.
+    global.__DEV__ = false;
+    global.fetch = fetchOverHttp;
+    global.ErrorUtils.setGlobalHandler(defaultErrorHandler);
+    startCrashReporting({ dsn: receiver.dsn, release: 'quarterturn@1.0.0' });
+  });
+
+  beforeEach(() => {
+    receiver.envelopes = [];
+    receiver.isReachable = true;
+  });
+
+  afterAll(() => receiver.close());
+
+  it('sends the type and stack trace of an unhandled error', async () => {
+    await throwUnhandledError(new RangeError('index out of range'));
+    expect(getReceivedEvents()).toMatchObject([
+      {
+        exception: { values: [{ type: 'RangeError', stacktrace: { frames: expect.any(Array) } }] },
+      },
+    ]);
+  });
+
+  it('sends a render error', async () => {
+    reportRenderError(new TypeError('render failed'));
+    await Sentry.flush();
+    expect(getReceivedEvents()).toMatchObject([{ exception: { values: [{ type: 'TypeError' }] } }]);
+  });
+
+  it.each([
+    ['message', new Error('secret')],
+    ['second message line', new Error('read failed\nCaused by: secret file:///cache/secret.csv')],
+    ['cause', new Error('import failed', { cause: new Error('secret') })],
+  ])('sends no user content from the %s of an error', async (_, error) => {
+    await throwUnhandledError(error);
+    expect(receiver.envelopes).toEqual([expect.not.stringContaining('secret')]);
+  });
+
+  it('sends no log message', async () => {
+    Sentry.captureMessage('log line');
+    await Sentry.flush();
+    expect(receiver.envelopes).toEqual([]);
+  });
+
+  it('logs nothing when Sentry is unreachable', async () => {
+    const consoleSpies = ['log', 'warn', 'error'].map((method) => jest.spyOn(console, method));
+    receiver.isReachable = false;
+    await throwUnhandledError(new Error('undelivered'));
+    expect(consoleSpies.flatMap(({ mock }) => mock.calls)).toEqual([]);
+  });
+
+  it('does not resend an undelivered event', async () => {
+    receiver.isReachable = false;
+    await throwUnhandledError(new Error('first error'));
+    receiver.isReachable = true;
+    await throwUnhandledError(new Error('second error'));
+    expect(receiver.envelopes).toHaveLength(1);
+  });
 });
