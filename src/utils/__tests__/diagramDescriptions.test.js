@@ -10,6 +10,10 @@ describe('describeDiagram', () => {
     );
   });
 
+  it('lists the bottom face in the view from below', () => {
+    expect(describeDiagram(FACELETS, 'below')).toContain('Bottom face: white, white, blue,');
+  });
+
   it('lists one row per side in the top view', () => {
     expect(describeDiagram(FACELETS, 'top')).toContain('Back row: yellow, blue, blue.');
   });
