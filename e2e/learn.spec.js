@@ -1,4 +1,5 @@
 import { getLesson } from '../src/domain/lessons';
+import { doubleTapButton } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { answerQuiz } from './support/quiz';
 import { dragFingers, getCenter, openTab, tapButton } from './support/touch';
@@ -44,6 +45,13 @@ test('dragging the cube rotates it and does not turn the lesson page', async ({ 
 
   await expect(page.getByRole('button', { name: 'Reset view' })).toBeVisible();
   await expectVisibleSubstep(page, substeps[0]);
+});
+
+test('a double tap on Next advances the lesson by one page', async ({ page }) => {
+  await openFirstLesson(page);
+  await doubleTapButton(page, 'Next');
+
+  await expect(page.getByText('Lesson 1 · Page 2 of')).toBeVisible();
 });
 
 test('Home resumes a lesson at the saved sub-step after a restart', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { QUIZ_QUESTIONS } from '../src/domain/quizQuestions';
 import { createSolveAction, createStreakActions } from '../test/actions';
+import { doubleTapButton } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { answerQuiz } from './support/quiz';
 import { seedUserData } from './support/seedUserData';
@@ -19,4 +20,15 @@ test('a quiz two days after the last activity resets the streak to 1', async ({ 
   await openTab(page, 'Home');
 
   await expect(page.getByText('1-day streak')).toBeVisible();
+});
+
+test('a double tap acts once throughout a quiz on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await openTab(page, 'Quiz');
+  await tapButton(page, 'Next Step, not played yet');
+
+  await answerQuiz(page, QUIZ_QUESTIONS, 10, doubleTapButton);
+
+  await expect(page.getByLabel('10 of 10 correct')).toBeVisible();
 });

@@ -8,12 +8,15 @@ const getVisibleQuestion = async (page, questions) => {
   return questions.find(({ prompt }) => labels.includes(getSpokenText(prompt)));
 };
 
-/** Correctly answers every question of the visible QuizRunner, which draws on `questions`. */
-export const answerQuiz = async (page, questions, questionCount) => {
+/**
+ * Correctly answers every question of the visible QuizRunner, which draws on `questions`.
+ * `pressButton(page, name)` presses each choice and each button that follows it.
+ */
+export const answerQuiz = async (page, questions, questionCount, pressButton = tapButton) => {
   for (let number = 1; number <= questionCount; number += 1) {
     await page.getByRole('progressbar', { name: `Question ${number} of` }).waitFor();
     const { choices, answerIndex } = await getVisibleQuestion(page, questions);
-    await tapButton(page, getSpokenText(choices[answerIndex]));
-    await tapButton(page, number === questionCount ? 'See result' : 'Next question');
+    await pressButton(page, getSpokenText(choices[answerIndex]));
+    await pressButton(page, number === questionCount ? 'See result' : 'Next question');
   }
 };

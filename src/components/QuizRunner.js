@@ -5,6 +5,7 @@ import { shuffleChoices } from '../domain/quizSession';
 import { useHaptics } from '../hooks/useHaptics';
 import { tw } from '../utils/tw';
 import Button from './Button';
+import DoubleTapGuard from './DoubleTapGuard';
 import QuizProgress from './QuizProgress';
 import QuizQuestion from './QuizQuestion';
 
@@ -54,13 +55,14 @@ const QuizRunner = ({ questions, lessonId, onFinish }) => {
         questionCount={shuffledQuestions.length}
       />
       <QuizQuestion key={question.id} question={question} answer={answer} onAnswer={submitAnswer} />
-      <Button
-        label={isLastQuestion ? 'See result' : 'Next question'}
-        variant={answer ? 'primary' : 'secondary'}
-        disabled={!answer}
-        onPress={isLastQuestion ? finishQuiz : () => setQuestionIndex(questionIndex + 1)}
-        style={tw`mx-4 my-2`}
-      />
+      {answer && (
+        <Button
+          label={isLastQuestion ? 'See result' : 'Next question'}
+          onPress={isLastQuestion ? finishQuiz : () => setQuestionIndex(questionIndex + 1)}
+          style={tw`mx-4 my-2`}
+        />
+      )}
+      <DoubleTapGuard key={`${questionIndex}:${answers.length}`} />
     </View>
   );
 };

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import Card from '../../components/Card';
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
@@ -54,11 +56,18 @@ const ChallengeOverview = ({ challenge, status, lastResultText, isFromArchive, o
   const displayedStatus = isToday || hasArchive ? status : 'expired';
   const notice = NOTICE_BY_STATUS[displayedStatus];
 
+  const footer = (
+    <View>
+      <ChallengeActions date={challenge.date} status={displayedStatus} onStart={onStart} />
+      <DoubleTapGuard key={displayedStatus} />
+    </View>
+  );
+
   return (
     <Screen
       title={isToday ? 'Today’s challenge' : 'Past challenge'}
       subtitle={formatChallengeDate(challenge.date)}
-      footer={<ChallengeActions date={challenge.date} status={displayedStatus} onStart={onStart} />}
+      footer={footer}
     >
       <ChallengeGoal
         challenge={challenge}

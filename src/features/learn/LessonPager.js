@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import IconButton from '../../components/IconButton';
 import ProgressBar from '../../components/ProgressBar';
 import Screen from '../../components/Screen';
@@ -55,6 +56,7 @@ const LessonPager = ({ lesson, onFinish }) => {
         onPress={completeSubstep}
         style={tw`flex-2`}
       />
+      <DoubleTapGuard key={substepIndex} />
     </View>
   );
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import Button from '../../components/Button';
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import QuizResult from '../../components/QuizResult';
 import Screen from '../../components/Screen';
 import { LESSON_QUIZ_PASS_SCORE } from '../../domain/xp';
@@ -34,6 +35,7 @@ const LessonResult = ({ lesson, correctCount, rewards, onRetry }) => {
         onPress={() => navigation.popTo('Tabs', { screen: 'Learn' })}
         style={tw`shrink grow`}
       />
+      <DoubleTapGuard />
     </View>
   );
 

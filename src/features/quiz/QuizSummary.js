@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import AdSlot from '../../components/AdSlot';
 import Button from '../../components/Button';
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import QuizResult from '../../components/QuizResult';
 import Screen from '../../components/Screen';
 import { tw } from '../../utils/tw';
@@ -31,6 +32,7 @@ const QuizSummary = ({ title, score, rewards, onReplay, onClose }) => (
         <View style={tw`flex-row gap-2`}>
           <Button variant="secondary" label="Play again" onPress={onReplay} style={tw`flex-1`} />
           <Button label="Done" onPress={onClose} style={tw`flex-1`} />
+          <DoubleTapGuard />
         </View>
       </>
     }

@@ -20,6 +20,8 @@ const renderQuizTab = async (results = []) => {
   await openTab('Quiz');
 };
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('Quiz tab', () => {
   it('shows 7 unplayed categories on a fresh install', async () => {
     await renderQuizTab();

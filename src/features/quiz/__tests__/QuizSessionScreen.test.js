@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, Text } from 'react-native';
+import { AccessibilityInfo, ScrollView, Text } from 'react-native';
 import { createPremiumAction } from '../../../../test/actions';
 import { answerQuestion, answerQuiz, getVisibleQuestion } from '../../../../test/answerQuiz';
 import { pressButton, renderApp } from '../../../../test/renderApp';
@@ -16,13 +16,37 @@ const renderSession = (category = 'concepts') =>
 const playSession = (correctCount) =>
   answerQuiz(QUIZ_QUESTIONS, { questionCount: 10, correctCount });
 
+const layOutQuestion = async ({ viewportHeight, contentHeight }) => {
+  const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  await fireEventAsync(scrollView, 'layout', {
+    nativeEvent: { layout: { height: viewportHeight } },
+  });
+  await fireEventAsync(scrollView, 'contentSizeChange', 320, contentHeight);
+};
+
 beforeEach(() => jest.useFakeTimers());
 
 describe('quiz question', () => {
-  it('disables Next question until the question is answered', async () => {
+  it('hides Next question until the question is answered', async () => {
     await renderSession();
 
-    expect(screen.getByRole('button', { name: 'Next question' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Next question' })).toBeNull();
+  });
+
+  it('offers to scroll when the choices overflow the viewport', async () => {
+    await renderSession();
+
+    await layOutQuestion({ viewportHeight: 400, contentHeight: 500 });
+
+    expect(screen.getByRole('button', { name: 'Show all choices' })).toBeVisible();
+  });
+
+  it('does not offer to scroll when the choices fit the viewport', async () => {
+    await renderSession();
+
+    await layOutQuestion({ viewportHeight: 400, contentHeight: 400 });
+
+    expect(screen.queryByRole('button', { name: 'Show all choices' })).toBeNull();
   });
 
   it('shows the explanation after an answer', async () => {
