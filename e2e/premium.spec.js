@@ -26,7 +26,7 @@ const buyPremium = async (page, email) => {
 /** Checks the solver limit, an algorithm lock, the ad and a theme lock. Ends on Settings. */
 const expectFreeTierLimits = async (page, { visible }) => {
   await openTab(page, 'Solver');
-  await expect(page.getByText('3 free solves left today')).toBeVisible({ visible });
+  await expect(page.getByText('3 solver runs left today')).toBeVisible({ visible });
   await openTab(page, 'Algorithms');
   await page.getByRole('searchbox').fill('Y-perm');
   await expect(

@@ -40,7 +40,7 @@ const OfferSheet = ({ reason, activeOperation, errorCode, onStartOperation, onCl
     <SheetLayout title="Quarterturn Premium" footer={footer} onClose={onClose}>
       {reason && <AppText color="muted">{LIMIT_MESSAGE_BY_REASON[reason]}</AppText>}
       <AppText variant="title" color="primary">
-        Pay once. Keep it.
+        Pay once. Keep&nbsp;it.
       </AppText>
       <BenefitList />
     </SheetLayout>

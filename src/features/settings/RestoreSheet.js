@@ -18,12 +18,12 @@ const SELECTORS_BY_LABEL = {
   XP: selectXp,
   Solves: selectStoredSolveCount,
   Lessons: selectCompletedLessonCount,
-  Achievements: selectUnlockedAchievementCount,
+  Badges: selectUnlockedAchievementCount,
 };
 
 const ComparisonRow = ({ label, currentText, backupText, variant, ...viewProps }) => (
   <View style={tw`flex-row items-center`} {...viewProps}>
-    <AppText style={tw`w-[42%]`}>{label}</AppText>
+    <AppText style={tw`w-1/3`}>{label}</AppText>
     <AppText variant={variant} color="muted" style={tw`flex-1 text-right`}>
       {currentText}
     </AppText>

@@ -12,7 +12,7 @@ const ThemeOption = ({ theme, isSelected, isLocked, onPress }) => (
     aria-checked={isSelected}
     onPress={onPress}
     style={[
-      tw`w-1/3 items-center gap-1.5 rounded-lg border py-2`,
+      tw`w-[33.3%] items-center gap-1.5 rounded-lg border py-2`,
       isSelected ? tw`border-primary bg-raised` : tw`border-transparent`,
     ]}
   >
@@ -26,7 +26,7 @@ const ThemeOption = ({ theme, isSelected, isLocked, onPress }) => (
     </View>
     <View style={tw`flex-row items-center gap-1`}>
       {isLocked && <Icon name="lock" size={12} color="muted" />}
-      <AppText variant="caption" numberOfLines={1} style={tw`shrink`}>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.15} style={tw`shrink`}>
         {theme.name}
       </AppText>
     </View>

@@ -16,7 +16,7 @@ const MAX_BACKUP_MB = 100;
 // Undo can lengthen a chunk a little; a far longer one would not fit in a row on Android.
 const MAX_CHUNK_LENGTH = 10 * CHUNK_LENGTH;
 const NOT_A_BACKUP_MESSAGE =
-  'This file is not a Quarterturn backup. To bring in times from a timer’s export, use Import in History.';
+  'This file is not a Quarterturn backup. To bring in times from a timer’s export, use “Import and export”.';
 
 const ENVELOPE_SCHEMA = z.object({
   version: z.int().positive(),
