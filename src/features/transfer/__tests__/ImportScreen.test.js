@@ -45,7 +45,7 @@ it('opens from Settings', async () => {
   expect(screen.getByRole('button', { name: 'Choose a file to import' })).toBeVisible();
 });
 
-it('stays on the first step when the picker is cancelled', async () => {
+it('stays on the first step when the picker is canceled', async () => {
   await chooseFile(null);
 
   expect(screen.getByRole('button', { name: 'Choose a file to import' })).toBeEnabled();
@@ -178,7 +178,7 @@ describe('a failure', () => {
     expect(await screen.findByText(/couldn’t be opened/)).toBeVisible();
   });
 
-  it('leaves the stored solves whole when the write fails', async () => {
+  it('leaves the stored solves unchanged when the write fails', async () => {
     await seedStorage(createSolveActions(2));
     await chooseFile(CSTIMER_FILE);
 
