@@ -21,6 +21,8 @@ import MoveChunks from './MoveChunks';
 import PracticeBar from './PracticeBar';
 
 const DIAGRAM_SIZE = 88;
+// Holds the longest algorithm, of 21 moves.
+const MOVE_ROW_COUNT = 3;
 
 const DescriptionCard = ({ algorithm }) => (
   <Card style={tw`gap-3`}>
@@ -69,10 +71,11 @@ const AlgorithmDetailScreen = ({ route }) => {
       headerActions={<FavoriteButton algorithm={algorithm} />}
       footer={<PracticeBar algorithm={algorithm} />}
     >
-      <View style={isCompact ? tw`h-[340px]` : tw`h-[410px]`}>
+      <View style={isCompact ? tw`h-[340px]` : tw`h-[450px]`}>
         <CubePlayer
           startFacelets={getDimmedCaseFacelets(algorithm)}
           moves={parseSequence(algorithm.moves)}
+          moveRowCount={isCompact ? 1 : MOVE_ROW_COUNT}
         />
       </View>
       <DescriptionCard algorithm={algorithm} />
