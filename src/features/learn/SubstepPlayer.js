@@ -5,15 +5,17 @@ import MoveList from '../../components/MoveList';
 import PlaybackControls from '../../components/PlaybackControls';
 import { parseSequence } from '../../cube/notation';
 import { usePlayback } from '../../hooks/usePlayback';
+import { getSpokenText } from '../../utils/inlineNotation';
 import { tw } from '../../utils/tw';
 import SubstepNarration from './SubstepNarration';
-import { getDimmedStartFacelets } from './substeps';
+import { findStartingCue, getDimmedStartFacelets } from './substeps';
 
 /** All pages of a lesson share `selectedSpeed`; null selects the default from Settings. */
 const SubstepPlayer = ({ substep, minHeight, isActive, selectedSpeed, onSpeedChange }) => {
   const startFacelets = useMemo(() => getDimmedStartFacelets(substep), [substep]);
   const moves = useMemo(() => parseSequence(substep.moves), [substep]);
   const { setSpeed, ...playback } = usePlayback({ startFacelets, moves, isActive });
+  const startingCue = findStartingCue(substep, playback.currentMoveIndex);
 
   useEffect(() => {
     setSpeed(selectedSpeed);
@@ -26,7 +28,10 @@ const SubstepPlayer = ({ substep, minHeight, isActive, selectedSpeed, onSpeedCha
       <View style={tw`h-36 grow`}>
         <CubeViewer facelets={playback.facelets} turn={playback.turn} view={substep.view} />
       </View>
-      <PlaybackControls playback={{ ...playback, setSpeed: onSpeedChange }} />
+      <PlaybackControls
+        playback={{ ...playback, setSpeed: onSpeedChange }}
+        spokenNote={startingCue && getSpokenText(startingCue.text)}
+      />
     </View>
   );
 };

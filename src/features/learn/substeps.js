@@ -15,3 +15,9 @@ export const findCueIndex = (cues, moveIndex) => {
   );
   return cueIndexByMoveIndex[moveIndex] ?? -1;
 };
+
+/** Returns the cue whose first move is at `moveIndex`, or undefined. */
+export const findStartingCue = ({ cues = [] }, moveIndex) => {
+  const cueIndex = findCueIndex(cues, moveIndex);
+  return cueIndex === findCueIndex(cues, moveIndex - 1) ? undefined : cues[cueIndex];
+};

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { answerQuiz } from '../../../../test/answerQuiz';
 import { pressButton, renderApp } from '../../../../test/renderApp';
@@ -65,6 +66,14 @@ describe('lesson pages', () => {
     await pressButton(/^Move 2:/);
     expect(screen.getByText(cues[1].text)).toBeVisible();
     expect(screen.queryByText(instruction)).toBeNull();
+  });
+
+  it('announces a cue to a screen reader with its first move', async () => {
+    await renderLesson(1);
+    await pressButton('Next move');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining(substeps[1].cues[0].text),
+    );
   });
 
   it('stops playback on a page that is no longer visible', async () => {
