@@ -83,7 +83,6 @@ test('a double tap on the delete icon of a session does not confirm the deletion
   await page.touchscreen.tap(x, y);
   await page.getByRole('heading', { name: 'Delete session?' }).waitFor();
   await page.touchscreen.tap(x, y);
-  await tapButton(page, 'Close');
 
-  await expect(page.getByRole('radio', { name: /^Blind/ })).toBeVisible();
+  await expect(page.getByLabel('Session: Blind')).toBeAttached();
 });
