@@ -8,7 +8,7 @@ import { offsetVector } from './vectors';
 const PAINTS = ['body', 'interior', ...FACES, 'dimmed', 'letter', 'dimmedLetter'];
 
 /** Returns SVG path data. Coordinates are integers, which Hermes formats faster than fractions. */
-export const traceShape = (shape, { center, right, down }) => {
+const traceShape = (shape, { center, right, down }) => {
   // Hermes does not hoist these reads out of the loop, which runs for 800 points a frame.
   const { 0: centerX, 1: centerY, 2: centerW } = center;
   const { 0: rightX, 1: rightY, 2: rightW } = right;
@@ -25,7 +25,7 @@ export const traceShape = (shape, { center, right, down }) => {
   return `${pathData}Z`;
 };
 
-export const getCellFrame = ({ center, right, down }, { column, row }) => ({
+const getCellFrame = ({ center, right, down }, { column, row }) => ({
   center: offsetVector(offsetVector(center, right, column), down, row),
   right,
   down,

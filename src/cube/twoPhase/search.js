@@ -8,6 +8,8 @@ import { createRoots } from './roots';
 
 // Beyond this length, trying the next phase 1 solution is faster than searching deeper.
 const MAX_PHASE_2_LENGTH = 12;
+// Up to this length, the pruning tables cover all of phase 1, so more roots only repeat work.
+const MAX_SINGLE_ROOT_LENGTH = 8;
 
 const isNodePruned = (phase, length, { corner, edge, slice }) =>
   isPruned(phase, length, corner, edge, slice);
@@ -48,11 +50,10 @@ function* searchPhase1(context, { startNode, preMoves }, length, maxPhase2Length
   return null;
 }
 
-// Up to MAX_PHASE_2_LENGTH moves, one root without a pre-move reaches every solution, and the
-// others would repeat its work. The last is on the R-L axis, where a last-layer case has far fewer
-// phase 1 solutions to reject than on the U-D axis.
+// In a short search, any root without a pre-move reaches every solution. The last one is on the R-L
+// axis, where most last-layer cases have fewer phase 1 solutions to reject than on the U-D axis.
 const selectRoots = (roots, maxLength) =>
-  maxLength > MAX_PHASE_2_LENGTH
+  maxLength > MAX_SINGLE_ROOT_LENGTH
     ? roots
     : roots.filter((root) => root.preMoveLength === 0).slice(-1);
 
