@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import CubePlayer from '../../components/CubePlayer';
 import Screen from '../../components/Screen';
@@ -17,9 +17,6 @@ import MethodSwitch from './MethodSwitch';
 import { FASTEST_METHOD_ID, useSolutionMethod } from './useSolutionMethod';
 import WalkthroughPlayer from './WalkthroughPlayer';
 
-// Above this, the labels of the switch do not fit beside the back button.
-const HEADER_SWITCH_MAX_FONT_SCALE = 1.1;
-
 const describeLength = (moveCount, autoPlayLimit) =>
   moveCount > autoPlayLimit
     ? `${moveCount} moves · auto play stops at ${autoPlayLimit}`
@@ -29,7 +26,6 @@ const describeLength = (moveCount, autoPlayLimit) =>
 const SolutionScreen = ({ navigation }) => {
   useKeepAwakeWhileFocused();
   const isCompact = useIsCompact();
-  const { fontScale } = useWindowDimensions();
   const autoPlayLimit = getAutoPlayLimit(useIsPremium());
   const { start, solution } = useSelector(selectLastSolverRun);
   const { methodId, stepIndex, selectMethod, changeStep } = useSolutionMethod();
@@ -52,18 +48,16 @@ const SolutionScreen = ({ navigation }) => {
   );
 
   // On a short screen the switch covers the title, which leaves its row to the cube.
-  const isSwitchInHeader = isCompact && fontScale <= HEADER_SWITCH_MAX_FONT_SCALE;
-
   return (
     <Screen
       title="Solution"
       subtitle={describeLength(moves.length, isFinished ? Infinity : autoPlayLimit)}
       headerActions={
-        isSwitchInHeader ? <View style={tw`w-full shrink pr-2`}>{methodSwitch}</View> : solvedBadge
+        isCompact ? <View style={tw`w-full shrink pr-2`}>{methodSwitch}</View> : solvedBadge
       }
       isScrollable={false}
     >
-      {!isSwitchInHeader && <View style={tw`px-4 pt-1`}>{methodSwitch}</View>}
+      {!isCompact && <View style={tw`px-4 pt-1`}>{methodSwitch}</View>}
       {timeline ? (
         <WalkthroughPlayer key={methodId} timeline={timeline} {...playbackOptions} />
       ) : (

@@ -10,7 +10,7 @@ const StepViewer = ({ step, facelets, turn }) => {
   const isViewedFromBelow = step.stageId === 'cross' && getCenterColor(facelets, 'D') === WHITE;
 
   return (
-    <View style={tw`h-36 grow`}>
+    <View style={tw`h-32 grow`}>
       <CubeViewer facelets={facelets} turn={turn} view={isViewedFromBelow ? 'below' : 'corner'} />
       <StepLink step={step} style={tw`absolute right-0 top-0`} />
     </View>

@@ -58,6 +58,18 @@ describe('stepping', () => {
     );
   });
 
+  it("speaks a walkthrough's next explanation with the move that leads to it", async () => {
+    await renderSolution([
+      createRunAction("z2 F R U R' U' F' z2"),
+      { ...createStepAction(0), methodId: 'beginner' },
+    ]);
+    await pressButton('Next move');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Roll the cube, half turn\. Step 1\. The yellow edges form a line/),
+    );
+  });
+
   it('goes to a tapped move', async () => {
     await renderSolution();
     await pressButton(/^Move 12:/);
