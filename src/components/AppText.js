@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { tw } from '../utils/tw';
 
-const MAX_FONT_SCALE = 1.5;
+export const MAX_FONT_SCALE = 1.5;
 
 const CLASS_NAMES_BY_VARIANT = {
   display: 'font-display text-[40px] leading-[48px]',

@@ -8,7 +8,7 @@ const ConfirmSheet = ({ title, message, confirmLabel, isBusy, onConfirm, onClose
     <AppText color="muted">{message}</AppText>
     {children}
     <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-    <Button variant="secondary" label="Cancel" onPress={onClose} />
+    <Button variant="secondary" label="Cancel" disabled={isBusy} onPress={onClose} />
   </BottomSheet>
 );
 

@@ -5,15 +5,19 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** A scrim and a bottom panel that stays above the keyboard. `footer` does not scroll. */
-const SheetLayout = ({ title, onClose, footer, children }) => {
+const SheetLayout = ({ title, onClose, onScrimPress = onClose, footer, children }) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-scrim/60`}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={tw`flex-1 bg-scrim/60`}
+    >
       <Pressable
         aria-hidden
         accessible={false}
-        onPress={onClose}
+        onPress={onScrimPress}
         style={[tw`grow`, { minHeight: insets.top + 8 }]}
       />
       <View

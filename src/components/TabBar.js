@@ -1,9 +1,13 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+// iOS maps the `tablist` role to no accessibility trait.
+const CONTAINER_ROLE_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** `tabs` are `{ name, icon }`. */
 const TabBar = ({ tabs, selectedIndex, onSelect }) => {
@@ -11,7 +15,8 @@ const TabBar = ({ tabs, selectedIndex, onSelect }) => {
 
   return (
     <View
-      role="tablist"
+      {...CONTAINER_ROLE_PROPS}
+      collapsable={false}
       style={[
         tw`flex-row border-t border-border bg-surface pr-1`,
         { paddingBottom: insets.bottom },

@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { COLORS, tw } from '../utils/tw';
-import AppText from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 
 const TextField = ({ label, errorMessage, style, ...inputProps }) => {
   useAnnouncement([errorMessage]);
@@ -13,7 +13,10 @@ const TextField = ({ label, errorMessage, style, ...inputProps }) => {
         aria-label={label}
         keyboardAppearance="dark"
         placeholderTextColor={COLORS.muted}
-        selectionColor={COLORS.primary}
+        selectionColor={tw.color('primary/50')}
+        cursorColor={COLORS.primary}
+        selectionHandleColor={COLORS.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[
           tw`min-h-12 rounded-xl border bg-background px-3.5 font-regular text-[16px] text-foreground`,
           errorMessage ? tw`border-danger` : tw`border-muted/50`,

@@ -8,7 +8,7 @@ import Icon from './Icon';
 import { ICON_BY_TONE } from './tones';
 
 const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
+const LONG_DURATION_MS = 10_000;
 
 const Toast = ({ toast, onDismiss }) => {
   const { id, title, message, icon, tone = 'info', action } = toast;
