@@ -35,7 +35,7 @@ test('the web page deletes an account after its code is entered', async ({ page,
   await page.getByLabel('Email address').fill(EMAIL);
   await page.getByRole('button', { name: 'Email me a code' }).tap();
   await submitCode('12345');
-  await expect(page.getByRole('alert')).toContainText("doesn't look right");
+  await expect(page.getByRole('alert')).toContainText('doesn’t look right');
   expect(await getEntitlementStatus()).toBe(200);
 
   await submitCode(await readNewestCode(request));
