@@ -68,3 +68,15 @@ test('Restore on a second device removes the ads and locks', async ({ page, seco
 
   await expectFreeTierLimits(secondDevice, { visible: false });
 });
+
+test('a tap outside the sign-in sheet keeps the typed address', async ({ page }) => {
+  await openAppWithServer(page);
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Sign in');
+  await page.getByLabel('Email address').fill('ann@example.com');
+
+  await page.touchscreen.tap(100, 100);
+
+  await tapButton(page, 'Send code');
+  await expect(page.getByText(/code to ann@example.com/)).toBeVisible();
+});
