@@ -2,6 +2,14 @@ import * as Sentry from '@sentry/react-native';
 import { reportRenderError, startCrashReporting } from '../crashReporting';
 import { fetchOverHttp, startSentryReceiver } from './sentryReceiver';
 
+// Loads the real SDK under fake timers, since an interval that it starts would delay Jest's exit.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
+  return sdk;
+});
+
 describe('without a DSN', () => {
   beforeAll(() => startCrashReporting({ dsn: undefined }));
 
