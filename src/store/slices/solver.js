@@ -6,7 +6,7 @@ export const SOLVER_REDUCERS = {
   }),
 
   solverRunRecorded: ({ solver, solverRuns }, { id, start, solution, moveCount, timestamp }) => ({
-    solver: { ...solver, stepIndex: 0 },
+    solver: { ...solver, methodId: null, stepIndex: 0 },
     solverRuns: appendItem(solverRuns, { id, start, solution, moveCount, createdAt: timestamp }),
   }),
 

@@ -30,6 +30,12 @@ describe('method switch', () => {
     expect(screen.getByRole('radio', { name: 'Fastest' })).toBeChecked();
   });
 
+  it('opens a new solver run in Fastest', async () => {
+    await renderSolution([createStepAction('beginner', 7), createRunAction(SOLUTION)]);
+
+    expect(screen.getByRole('radio', { name: 'Fastest' })).toBeChecked();
+  });
+
   it('starts another method at its first move', async () => {
     await renderSolution([createStepAction('fastest', 5)]);
     await selectMethod('Beginner');
