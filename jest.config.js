@@ -7,7 +7,14 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/__tests__/*.test.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', ...PURE_MODULE_ROOTS],
-  transform: { '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transform: {
+    // The preset's own transform, plus the React Compiler that app.json enables.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+    '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupPlatform.js'],
 });

@@ -41,13 +41,13 @@ const SessionSheet = ({ onClose }) => {
     onClose();
   };
 
-  const handleRename = (name) => {
-    dispatch({ type: 'timerSessionRenamed', sessionId: editedSession.id, name });
+  const handleRename = (sessionId, name) => {
+    dispatch({ type: 'timerSessionRenamed', sessionId, name });
     showList();
   };
 
-  const handleDelete = () => {
-    dispatch({ type: 'timerSessionDeleted', sessionId: editedSession.id });
+  const handleDelete = (sessionId) => {
+    dispatch({ type: 'timerSessionDeleted', sessionId });
     showList();
   };
 
@@ -89,7 +89,7 @@ const SessionSheet = ({ onClose }) => {
           initialName={editedSession.name}
           otherNames={otherNames}
           submitLabel="Save"
-          onSubmit={handleRename}
+          onSubmit={(name) => handleRename(editedSession.id, name)}
           onCancel={showList}
         />
       )}
@@ -105,7 +105,7 @@ const SessionSheet = ({ onClose }) => {
               variant="danger"
               label="Delete"
               aria-label="Delete session"
-              onPress={handleDelete}
+              onPress={() => handleDelete(editedSession.id)}
               style={tw`flex-1`}
             />
           </View>
