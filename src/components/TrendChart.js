@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { createSelector } from 'reselect';
 import { useSelector } from '../contexts/StoreContext';
@@ -37,7 +37,7 @@ const describeTrend = (points, finiteTimesMs) => {
 const TrendChart = () => {
   const [width, setWidth] = useState(0);
   const height = useIsCompact() ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
-  const points = useSelector(selectTrendPoints);
+  const points = useDeferredValue(useSelector(selectTrendPoints));
   const finiteTimesMs = points.map(({ timeMs }) => timeMs).filter(Number.isFinite);
 
   if (finiteTimesMs.length === 0) {

@@ -1,22 +1,17 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Screen as NativeScreen, ScreenContainer } from 'react-native-screens';
 import { useIsImmersive } from '../contexts/ImmersiveModeContext';
+import { useMountedTabKeys } from '../hooks/useMountedTabKeys';
 import { tw } from '../utils/tw';
 import TabBar from './TabBar';
 
-/** Mounts a tab when it is first focused and keeps it mounted, so that its state persists. */
+/** Keeps hidden tabs mounted, so that their state persists. */
 const TabNavigator = ({ children }) => {
   const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, { children });
   const isImmersive = useIsImmersive();
   const focusedKey = state.routes[state.index].key;
-  const [mountedKeys, setMountedKeys] = useState([focusedKey]);
-
-  if (!mountedKeys.includes(focusedKey)) {
-    setMountedKeys([...mountedKeys, focusedKey]);
-  }
-
+  const mountedKeys = useMountedTabKeys(state);
   const tabs = state.routes.map(({ key, name }) => ({ name, ...descriptors[key].options }));
 
   return render(
@@ -26,6 +21,7 @@ const TabNavigator = ({ children }) => {
           <NativeScreen
             key={key}
             enabled
+            aria-hidden={key !== focusedKey}
             activityState={key === focusedKey ? 2 : 0}
             style={tw`absolute inset-0`}
           >

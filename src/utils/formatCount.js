@@ -1,4 +1,10 @@
-export const formatNumber = (value) => value.toLocaleString('en-GB');
+// toLocaleString would construct a formatter on every call.
+let numberFormat;
+
+export const formatNumber = (value) => {
+  numberFormat ??= new Intl.NumberFormat('en-GB');
+  return numberFormat.format(value);
+};
 
 /** Returns `1 solve` or `1,200 solves`. `noun` must form its plural with `s`. */
 export const formatCount = (count, noun) =>

@@ -6,9 +6,12 @@ import NoResults from './NoResults';
 import ResultCount from './ResultCount';
 import { useAlgorithmResults } from './useAlgorithmResults';
 
-// Each row draws a diagram, so few are mounted: 1 screenful at first, then 2 on either side.
+// Each row draws a diagram, so few are mounted: 1 screenful at first, then 1 on either side.
 const INITIAL_ROW_COUNT = 8;
-const WINDOW_SCREEN_COUNT = 5;
+const WINDOW_SCREEN_COUNT = 3;
+
+// With index keys, a new search updates the mounted rows instead of replacing them.
+const getRowKey = (_, index) => String(index);
 
 const renderRow = ({ item }) => <AlgorithmRow algorithm={item} />;
 
@@ -25,6 +28,7 @@ const AlgorithmList = ({ query, filterId, onClearFilter }) => {
       ref={listRef}
       data={results}
       renderItem={renderRow}
+      keyExtractor={getRowKey}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}
       automaticallyAdjustKeyboardInsets

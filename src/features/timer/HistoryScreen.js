@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { VirtualizedList } from 'react-native';
 import AdSlot from '../../components/AdSlot';
 import Button from '../../components/Button';
@@ -13,6 +14,7 @@ import SessionButton from './SessionButton';
 import SolveRow from './SolveRow';
 
 const RENDERED_SCREEN_COUNT = 7;
+const ROWS_PER_BATCH = 4;
 
 const getSolveCount = (solves) => solves.length;
 
@@ -22,6 +24,8 @@ const HistoryScreen = ({ navigation }) => {
   const solves = useSelector(selectVisibleSolves);
   const bestTimeMs = useSelector(selectBestTimeMs);
   const isMotionReduced = useReducedMotion();
+  // The summary fills most of the screen, so the rows follow the first frame.
+  const isFirstFrame = useDeferredValue(false, true);
   const openImport = () => navigation.navigate('Import');
 
   const headerActions = (
@@ -47,7 +51,7 @@ const HistoryScreen = ({ navigation }) => {
         </EmptyState>
       ) : (
         <VirtualizedList
-          data={solves}
+          data={isFirstFrame ? [] : solves}
           getItem={getSolveNewestFirst}
           getItemCount={getSolveCount}
           keyExtractor={(solve) => solve.id}
@@ -59,6 +63,7 @@ const HistoryScreen = ({ navigation }) => {
             />
           )}
           ListHeaderComponent={<HistorySummary solveCount={solves.length} />}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
           windowSize={RENDERED_SCREEN_COUNT}
         />
       )}

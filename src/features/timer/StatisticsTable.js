@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -82,6 +83,8 @@ const StatisticsTable = () => {
   const navigation = useNavigation();
   const isExtended = canViewExtendedStatistics(useIsPremium());
   const { single, ao5, ao12 } = useSelector(selectBasicStatistics);
+  // The extended statistics read every solve, so they follow the first frame.
+  const isFirstFrame = useDeferredValue(false, true);
 
   return (
     <Card style={tw`pb-0.5 pt-2.5`}>
@@ -97,7 +100,7 @@ const StatisticsTable = () => {
       <StatisticRow statistic={ao5} />
       <StatisticRow statistic={ao12} />
       {isExtended ? (
-        <ExtendedRows />
+        !isFirstFrame && <ExtendedRows />
       ) : (
         <LockedRow onPress={() => navigation.navigate('Upgrade', { reason: 'statistics' })} />
       )}
