@@ -32,7 +32,7 @@ const STAGE_ID_BY_TITLE = {
 export const applyAll = (...notations) => applyNotation(YELLOW_TOP_FACELETS, notations.join(' '));
 
 /** Returns the colors at `position` (such as `FUL`), in the order of its faces. */
-export const getColorsAt = (facelets, position) =>
+const getColorsAt = (facelets, position) =>
   getPieceColors(facelets, findPiece(SOLVED_FACELETS, position));
 
 const isSameFaceSet = (first, second) => [...first].sort().join() === [...second].sort().join();
