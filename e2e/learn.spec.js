@@ -35,7 +35,9 @@ test('completing lesson 1 offline earns 10 XP per sub-step and 50 XP for the qui
   await expect(page.getByText(`+${expectedXp} XP`)).toBeVisible();
   await tapButton(page, 'Back to lessons');
   await openTab(page, 'Home');
-  await expect(page.getByText(`${expectedXp} XP`, { exact: true })).toBeVisible();
+  await expect(
+    page.getByText(`${expectedXp} XP`, { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
 });
 
 test('dragging the cube rotates it and does not turn the lesson page', async ({ page }) => {
