@@ -6,6 +6,9 @@ import { deviceServices } from '../src/services/deviceServices';
 import { createPremiumServices } from './premiumServices';
 import { readSolverTableBytes } from './readSolverTableBytes';
 
+// Tabs mount on their first visit only: the preload timer would update state outside act().
+jest.mock('../src/hooks/usePreloadedCount', () => ({ usePreloadedCount: () => 1 }));
+
 const createTestServices = () => ({
   ...deviceServices,
   readSolverTableBytes,

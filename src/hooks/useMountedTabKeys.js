@@ -1,6 +1,5 @@
-import { startTransition, useEffect, useState } from 'react';
-
-const PRELOAD_INTERVAL_MS = 400;
+import { useState } from 'react';
+import { usePreloadedCount } from './usePreloadedCount';
 
 /**
  * Returns the route keys to mount, given the tab navigator's `state`. A tab mounts when it is first
@@ -8,18 +7,9 @@ const PRELOAD_INTERVAL_MS = 400;
  */
 export const useMountedTabKeys = ({ routes, index: focusedIndex }) => {
   const [visitedIndexes, setVisitedIndexes] = useState([focusedIndex]);
-  const [preloadedCount, setPreloadedCount] = useState(1);
+  const preloadedCount = usePreloadedCount(routes.length);
 
   if (!visitedIndexes.includes(focusedIndex)) setVisitedIndexes([...visitedIndexes, focusedIndex]);
-
-  useEffect(() => {
-    if (preloadedCount === routes.length) return undefined;
-    const timeoutId = setTimeout(
-      () => startTransition(() => setPreloadedCount(preloadedCount + 1)),
-      PRELOAD_INTERVAL_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [preloadedCount, routes.length]);
 
   return routes
     .filter((_, index) => index < preloadedCount || visitedIndexes.includes(index))
