@@ -1,10 +1,13 @@
-import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { formatSolveTime } from '../domain/solveTime';
 import { getTimeTicksMs } from '../domain/trendSeries';
 import { COLORS, tw } from '../utils/tw';
 
 const MARGIN = { top: 18, right: 10, bottom: 22 };
 const DNF_MARK_Y = 6;
+// With round caps, a segment of almost no length is a dot.
+const DOT_SHAPE = 'h0.01';
+const CROSS_SHAPE = 'm-3 -3l6 6m0 -6l-6 6';
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_PROPS = { fill: COLORS.muted, fontSize: 11, fontFamily: tw`font-mono`.fontFamily };
 
@@ -18,10 +21,13 @@ const buildLinePath = (valuesMs, getX, getY) =>
     .map((valueMs, index) => {
       if (!Number.isFinite(valueMs)) return '';
       const command = Number.isFinite(valuesMs[index - 1]) ? 'L' : 'M';
-      // The zero-length segment draws an isolated value as a dot.
-      return `${command}${getX(index)} ${getY(valueMs)}h0`;
+      return `${command}${getX(index)} ${getY(valueMs)}${DOT_SHAPE}`;
     })
     .join('');
+
+/** Places the relative path data of `shape` at each `{ x, y }`, so that one element draws all. */
+const buildMarksPath = (positions, shape) =>
+  positions.map(({ x, y }) => `M${x} ${y}${shape}`).join('');
 
 /** Draws `points` from `getTrendPoints`; at least one must have a finite time. */
 const TrendPlot = ({ points, width, height }) => {
@@ -39,16 +45,21 @@ const TrendPlot = ({ points, width, height }) => {
   const rangeMs = ticksMs[ticksMs.length - 1] - ticksMs[0];
   const getX = (index) => left + (right - left) * (lastIndex === 0 ? 0.5 : index / lastIndex);
   const getY = (timeMs) => bottom - ((bottom - MARGIN.top) * (timeMs - ticksMs[0])) / rangeMs;
+  const gridPositions = ticksMs.map((tickMs) => ({ x: left, y: getY(tickMs) }));
+  const solvePositions = timesMs.map((timeMs, index) => ({
+    x: getX(index),
+    y: timeMs === Infinity ? DNF_MARK_Y : getY(timeMs),
+  }));
+  const timePositions = solvePositions.filter((_, index) => timesMs[index] !== Infinity);
+  const dnfPositions = solvePositions.filter((_, index) => timesMs[index] === Infinity);
 
   return (
     <Svg width={width} height={height}>
+      <Path d={buildMarksPath(gridPositions, `h${right - left}`)} stroke={COLORS.border} />
       {ticksMs.map((tickMs) => (
-        <G key={tickMs}>
-          <Line x1={left} x2={right} y1={getY(tickMs)} y2={getY(tickMs)} stroke={COLORS.border} />
-          <SvgText x={labelWidth} y={getY(tickMs) + 4} textAnchor="end" {...LABEL_PROPS}>
-            {formatTick(tickMs)}
-          </SvgText>
-        </G>
+        <SvgText key={tickMs} x={labelWidth} y={getY(tickMs) + 4} textAnchor="end" {...LABEL_PROPS}>
+          {formatTick(tickMs)}
+        </SvgText>
       ))}
       <SvgText
         x={getX(0)}
@@ -65,24 +76,19 @@ const TrendPlot = ({ points, width, height }) => {
       )}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path d={buildLinePath(timesMs, getX, getY)} stroke={COLORS.muted} strokeOpacity={0.5} />
-        {timesMs.map((timeMs, index) =>
-          timeMs === Infinity ? (
-            <Path
-              key={index}
-              d={`M${getX(index) - 3} ${DNF_MARK_Y - 3}l6 6m0 -6l-6 6`}
-              stroke={COLORS.danger}
-              strokeWidth={1.5}
-            />
-          ) : (
-            <Circle
-              key={index}
-              cx={getX(index)}
-              cy={getY(timeMs)}
-              r={index === bestIndex ? 4 : 2}
-              fill={index === bestIndex ? COLORS.primary : COLORS.foreground}
-            />
-          ),
+        <Path
+          d={buildMarksPath(timePositions, DOT_SHAPE)}
+          stroke={COLORS.foreground}
+          strokeWidth={4}
+        />
+        {dnfPositions.length > 0 && (
+          <Path
+            d={buildMarksPath(dnfPositions, CROSS_SHAPE)}
+            stroke={COLORS.danger}
+            strokeWidth={1.5}
+          />
         )}
+        <Circle cx={getX(bestIndex)} cy={getY(timesMs[bestIndex])} r={4} fill={COLORS.primary} />
         <Path d={buildLinePath(averagesMs, getX, getY)} stroke={COLORS.info} strokeWidth={3} />
       </G>
     </Svg>
