@@ -17,7 +17,13 @@ export const useSolveTimer = ({ hasInspection, isDisabled, onFinish }) => {
   const [timerState, setTimerState] = useState(IDLE_TIMER_STATE);
   // Queued touch events can arrive together, with no render between them.
   const latestStateRef = useRef(timerState);
+  const pendingReportRef = useRef(null);
   const { phase, pressInstant, inspectionInstant } = timerState;
+
+  const flushPendingReport = () => {
+    pendingReportRef.current?.();
+    pendingReportRef.current = null;
+  };
 
   const sendEvent = (type, touchMs) => {
     if (isDisabled && latestStateRef.current.phase === 'idle') return;
@@ -29,7 +35,10 @@ export const useSolveTimer = ({ hasInspection, isDisabled, onFinish }) => {
     latestStateRef.current = nextState;
     setTimerState(nextState);
     if (nextState.phase === 'armed') triggerHaptic('impact');
-    if (nextState.result) onFinish(nextState.result);
+    if (nextState.result) pendingReportRef.current = () => onFinish(nextState.result);
+    // The stopped time paints first. `onFinish` follows, at the latest when the finger lifts.
+    if (nextState.phase === 'stopped') requestIdleCallback(flushPendingReport);
+    else flushPendingReport();
   };
   const sendEffectEvent = useEffectEvent(sendEvent);
 

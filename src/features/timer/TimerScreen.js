@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Badge from '../../components/Badge';
 import IconButton from '../../components/IconButton';
@@ -41,11 +41,8 @@ const TimerScreen = ({ navigation }) => {
 
   const recordSolve = (result) => {
     const { id } = dispatch({ type: 'solveRecorded', ...result, scramble, source: 'timer' });
-    // The stopped time paints first; the overlay covers the rest until the finger lifts.
-    startTransition(() => {
-      setLastAttempt({ solveId: id, previousStatistics: statistics });
-      advanceScramble();
-    });
+    setLastAttempt({ solveId: id, previousStatistics: statistics });
+    advanceScramble();
   };
 
   const headerActions = (

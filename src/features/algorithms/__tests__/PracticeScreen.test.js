@@ -36,9 +36,10 @@ it('shows best, mean and turns per second after 5 repetitions', async () => {
 it('keeps the pad until the touch that stops repetition 5 ends', async () => {
   await renderPractice();
   await timeRepetitions(DRILL_TIMES_MS.slice(0, 4));
-  await touchPad(0, 400);
+  touchPad(0, 400);
 
-  await pressPad(1400);
+  pressPad(1400);
+  await act(() => new Promise((resolve) => requestIdleCallback(resolve)));
 
   expect(screen.getByRole('button', { name: 'Stop timer' })).toBeOnTheScreen();
 });

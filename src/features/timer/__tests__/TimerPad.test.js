@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { pressButton, renderApp } from '../../../../test/renderApp';
-import { seedStorage } from '../../../../test/seedStorage';
+import { readStoredState, seedStorage } from '../../../../test/seedStorage';
 import {
   cancelPadTouch,
   pressPad,
@@ -11,6 +11,7 @@ import {
   timeSolve,
   touchPad,
 } from '../../../../test/timerTouches';
+import { selectBestTimeMs } from '../../../store/solveSelectors';
 import { COLORS } from '../../../utils/tw';
 
 jest.useFakeTimers();
@@ -58,6 +59,11 @@ describe('starting', () => {
 });
 
 describe('running', () => {
+  const enterBackground = () =>
+    act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+
   beforeEach(async () => {
     await renderTimer();
     touchPad(0, 1000);
@@ -107,10 +113,22 @@ describe('running', () => {
     expectPadAtRest('10.00');
   });
 
+  it('stores the solve before the stopping touch lifts', async () => {
+    pressPad(11_000);
+    await act(async () => jest.advanceTimersByTime(1));
+
+    expect(selectBestTimeMs(await readStoredState())).toBe(10_000);
+  });
+
+  it('keeps a stopped solve when the app enters the background', async () => {
+    pressPad(11_000);
+    await enterBackground();
+
+    expectPadAtRest('10.00');
+  });
+
   it('discards the attempt when the app enters the background', async () => {
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
-    );
+    await enterBackground();
 
     expectPadAtRest('0.00');
   });
