@@ -6,7 +6,7 @@ import MoveCaption from './MoveCaption';
 import SpeedSlider, { SpeedLabel } from './SpeedSlider';
 
 const TransportButtons = ({ playback, buttonStyle }) => {
-  const { isPlaying, restingIndex, moveCount } = playback;
+  const { isPlaying, restingIndex, moveCount, queueStep } = playback;
 
   return (
     <>
@@ -21,7 +21,7 @@ const TransportButtons = ({ playback, buttonStyle }) => {
         icon="skip-previous"
         label="Previous move"
         disabled={restingIndex === 0}
-        onPress={() => playback.queueStep(-1)}
+        onPress={() => queueStep(-1)}
         style={buttonStyle}
       />
       <IconButton
@@ -36,7 +36,7 @@ const TransportButtons = ({ playback, buttonStyle }) => {
         icon="skip-next"
         label="Next move"
         disabled={restingIndex === moveCount}
-        onPress={() => playback.queueStep(1)}
+        onPress={() => queueStep(1)}
         style={buttonStyle}
       />
     </>

@@ -7,7 +7,7 @@ import { formatColorName } from '../../utils/cubeDescriptions';
 import { tw } from '../../utils/tw';
 import ColorTile from './ColorTile';
 
-const ColorSwatch = ({ color, remainingCount, size, isSelected, onPress }) => {
+const ColorSwatch = ({ color, remainingCount, size, isSelected, onSelect }) => {
   const isExceeded = remainingCount < 0;
   const caption = isExceeded ? `${-remainingCount} over` : `${remainingCount} left`;
   const captionColor = remainingCount === 0 ? 'muted' : 'foreground';
@@ -17,7 +17,7 @@ const ColorSwatch = ({ color, remainingCount, size, isSelected, onPress }) => {
       role="radio"
       aria-label={`${formatColorName(color)}, ${caption}`}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(color)}
       style={tw.style(
         'flex-1 items-center justify-center rounded-xl border-2',
         isSelected ? 'border-primary bg-raised' : 'border-transparent',
@@ -51,7 +51,7 @@ const ColorPalette = ({ colors, facelets, swatchSize, selectedColor, onSelect, s
         remainingCount={FACELETS_PER_FACE - countFacelets(facelets, color)}
         size={swatchSize}
         isSelected={color === selectedColor}
-        onPress={() => onSelect(color)}
+        onSelect={onSelect}
       />
     ))}
   </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -62,6 +62,8 @@ const EnterCubeScreen = ({ navigation }) => {
     triggerHaptic('error');
     if (!faultyFaces.includes(face)) setFace(faultyFaces[0]);
   });
+  // The tapped facelet paints first; the net, which redraws all 54, follows.
+  const netFacelets = useDeferredValue(check.highlightedFacelets);
 
   return (
     <Screen
@@ -70,12 +72,12 @@ const EnterCubeScreen = ({ navigation }) => {
       headerActions={<DraftButtons draft={draft} />}
       footer={<SolverButtons solver={solver} check={check} />}
     >
-      <FaceSelector facelets={check.highlightedFacelets} selectedFace={face} onSelect={setFace} />
+      <FaceSelector facelets={netFacelets} selectedFace={face} onSelect={setFace} />
       <FaceEditor
         facelets={draft.facelets}
         face={face}
         highlightedIndexes={check.highlightedIndexes}
-        onChange={(facelets) => draft.changeDraft({ facelets })}
+        onPaint={draft.paintFacelet}
       />
       <EntryStatus draft={draft} check={check} solver={solver} />
       {solver.hasLastRun && !solver.hasSolution && (

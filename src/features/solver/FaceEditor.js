@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { replaceFacelets } from '../../cube/faceletEdits';
 import { FACES } from '../../cube/facelets';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -32,7 +31,7 @@ const useFaceletSize = ({ minFaceletSize, reservedWidth, reservedHeight }) => {
 };
 
 /** The selected face and the palette, which flanks it on a short screen. */
-const FaceEditor = ({ facelets, face, highlightedIndexes, onChange }) => {
+const FaceEditor = ({ facelets, face, highlightedIndexes, onPaint }) => {
   const [selectedColor, setSelectedColor] = useState(FACES[0]);
   const triggerHaptic = useHaptics();
   const isCompact = useIsCompact();
@@ -41,7 +40,7 @@ const FaceEditor = ({ facelets, face, highlightedIndexes, onChange }) => {
 
   const paintFacelet = (faceletIndex) => {
     triggerHaptic('selection');
-    onChange(replaceFacelets(facelets, faceletIndex, selectedColor));
+    onPaint(faceletIndex, selectedColor);
   };
 
   const paletteProps = {

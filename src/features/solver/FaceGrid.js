@@ -40,7 +40,7 @@ const FaceGrid = ({ facelets, face, faceletSize, highlightedIndexes, onFaceletPr
         color={facelets[faceletIndex]}
         size={faceletSize}
         isHighlighted={highlightedIndexes.includes(faceletIndex)}
-        onPress={() => onFaceletPress(faceletIndex)}
+        onPress={onFaceletPress}
       />
     );
   };

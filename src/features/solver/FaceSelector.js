@@ -23,15 +23,15 @@ const describeFaceHold = (face) =>
 const countUnsetFacelets = (facelets, face) =>
   countFacelets(getFaceFacelets(facelets, face), UNSET_FACELET);
 
-const NetFaceButton = ({ facelets, face, size, isSelected, onPress }) => {
+const NetFaceButton = ({ face, unsetCount, size, isSelected, onSelect }) => {
   const { column, row } = NET_POSITION_BY_FACE[face];
 
   return (
     <Touchable
       role="radio"
-      aria-label={`Edit the ${NAME_BY_FACE[face]} face, ${countUnsetFacelets(facelets, face)} to go`}
+      aria-label={`Edit the ${NAME_BY_FACE[face]} face, ${unsetCount} to go`}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(face)}
       style={[tw`absolute`, { left: column * size, top: row * size, width: size, height: size }]}
     >
       {isSelected && <View style={tw`-m-px flex-1 rounded-md border-2 border-primary`} />}
@@ -59,11 +59,11 @@ const FaceSelector = ({ facelets, selectedFace, onSelect }) => {
         {ENTRY_ORDER.map((face) => (
           <NetFaceButton
             key={face}
-            facelets={facelets}
             face={face}
+            unsetCount={countUnsetFacelets(facelets, face)}
             size={faceSize}
             isSelected={face === selectedFace}
-            onPress={() => selectFace(face)}
+            onSelect={selectFace}
           />
         ))}
       </View>

@@ -32,7 +32,7 @@ const FaceletButton = ({ faceletIndex, color, size, isHighlighted, onPress }) =>
     <Touchable
       aria-label={isHighlighted ? `${label}, check this one` : label}
       accessibilityHint="Gives it the selected colour"
-      onPress={onPress}
+      onPress={() => onPress(faceletIndex)}
       style={style}
     >
       {tile}

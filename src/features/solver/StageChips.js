@@ -32,7 +32,9 @@ const StageChip = ({ stage, status, ...touchableProps }) => {
       {...touchableProps}
     >
       <View
-        style={tw`flex-row items-center gap-1 rounded-full border bg-surface px-2.5 py-1 border-${border}`}
+        style={tw.style(
+          `flex-row items-center gap-1 rounded-full border bg-surface px-2.5 py-1 border-${border}`,
+        )}
       >
         {status === 'done' && <Icon name="check-bold" size={13} color="success" />}
         <AppText variant="label" color={text} style={tw`text-[13px]`}>

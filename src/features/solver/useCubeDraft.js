@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from '../../contexts/StoreContext';
+import { useSelector, useStore } from '../../contexts/StoreContext';
+import { replaceFacelets } from '../../cube/faceletEdits';
 import { selectSolver } from '../../store/selectors';
 import { BLANK_FACELETS } from './entryFaces';
 
@@ -9,7 +10,7 @@ const selectDraft = (state) => selectSolver(state).draft;
 
 /** The stored `{ facelets, scramble }` of the net, with an undo history that lasts one launch. */
 export const useCubeDraft = () => {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const storedDraft = useSelector(selectDraft);
   const draft = storedDraft ?? BLANK_DRAFT;
   const [history, setHistory] = useState([]);
@@ -20,11 +21,18 @@ export const useCubeDraft = () => {
   const storeDraft = ({ facelets, scramble }) =>
     dispatch({ type: 'solverDraftChanged', facelets, scramble });
 
+  // Reading the store keeps the edit functions stable, so a tap re-renders only its own facelet.
+  const getLatestDraft = () => selectDraft(getState()) ?? BLANK_DRAFT;
+
   const changeDraft = (nextDraft) => {
-    if (nextDraft.facelets === draft.facelets) return;
-    setHistory((drafts) => [draft, ...drafts]);
+    const latestDraft = getLatestDraft();
+    if (nextDraft.facelets === latestDraft.facelets) return;
+    setHistory((drafts) => [latestDraft, ...drafts]);
     storeDraft(nextDraft);
   };
+
+  const paintFacelet = (faceletIndex, color) =>
+    changeDraft({ facelets: replaceFacelets(getLatestDraft().facelets, faceletIndex, color) });
 
   const undoChange = () => {
     const [previousDraft, ...olderDrafts] = history;
@@ -32,5 +40,5 @@ export const useCubeDraft = () => {
     storeDraft(previousDraft);
   };
 
-  return { ...draft, changeDraft, undoChange, canUndo: history.length > 0 };
+  return { ...draft, changeDraft, paintFacelet, undoChange, canUndo: history.length > 0 };
 };

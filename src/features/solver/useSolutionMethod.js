@@ -26,16 +26,15 @@ export const useSolutionMethod = () => {
   const storedMethodId =
     METHOD_OPTIONS.find(({ value }) => value === stored.methodId)?.value ?? FASTEST_METHOD_ID;
   // The stored method is locked when premium has lapsed since it was selected.
-  const { methodId, stepIndex } = canUseSolutionMethod(storedMethodId, isPremium)
-    ? { methodId: storedMethodId, stepIndex: stored.stepIndex }
-    : { methodId: FASTEST_METHOD_ID, stepIndex: 0 };
+  const isLocked = !canUseSolutionMethod(storedMethodId, isPremium);
+  const methodId = isLocked ? FASTEST_METHOD_ID : storedMethodId;
+  const stepIndex = isLocked ? 0 : stored.stepIndex;
 
   const selectMethod = (nextMethodId) => {
     if (!canUseSolutionMethod(nextMethodId, isPremium)) {
       navigation.navigate('Upgrade', { reason: 'cfop' });
       return;
     }
-    stepIndexByMethodIdRef.current[methodId] = stepIndex;
     dispatch({
       type: 'solutionStepChanged',
       methodId: nextMethodId,
@@ -43,8 +42,10 @@ export const useSolutionMethod = () => {
     });
   };
 
-  const changeStep = (nextStepIndex) =>
+  const changeStep = (nextStepIndex) => {
+    stepIndexByMethodIdRef.current[methodId] = nextStepIndex;
     dispatch({ type: 'solutionStepChanged', methodId, stepIndex: nextStepIndex });
+  };
 
   return { methodId, stepIndex, selectMethod, changeStep };
 };
