@@ -9,6 +9,8 @@ import { useAlgorithmResults } from './useAlgorithmResults';
 // Each row draws a diagram, so few are mounted: 1 screenful at first, then 1 on either side.
 const INITIAL_ROW_COUNT = 8;
 const WINDOW_SCREEN_COUNT = 3;
+// A touch waits for the batch that is rendering.
+const ROWS_PER_BATCH = 2;
 
 // With index keys, a new search updates the mounted rows instead of replacing them.
 const getRowKey = (_, index) => String(index);
@@ -30,6 +32,7 @@ const AlgorithmList = ({ query, filterId, onClearFilter }) => {
       renderItem={renderRow}
       keyExtractor={getRowKey}
       initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SCREEN_COUNT}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"

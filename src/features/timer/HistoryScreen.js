@@ -14,6 +14,7 @@ import SessionButton from './SessionButton';
 import SolveRow from './SolveRow';
 
 const RENDERED_SCREEN_COUNT = 7;
+const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_BATCH = 4;
 
 const getSolveCount = (solves) => solves.length;
@@ -63,6 +64,7 @@ const HistoryScreen = ({ navigation }) => {
             />
           )}
           ListHeaderComponent={<HistorySummary solveCount={solves.length} />}
+          initialNumToRender={INITIAL_ROW_COUNT}
           maxToRenderPerBatch={ROWS_PER_BATCH}
           windowSize={RENDERED_SCREEN_COUNT}
         />
