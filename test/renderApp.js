@@ -6,8 +6,8 @@ import { deviceServices } from '../src/services/deviceServices';
 import { createPremiumServices } from './premiumServices';
 import { readSolverTableBytes } from './readSolverTableBytes';
 
-// Tabs mount on their first visit only: the preload timer would update state outside act().
-jest.mock('../src/hooks/usePreloadedCount', () => ({ usePreloadedCount: () => 1 }));
+// A tab mounts and updates only when it is shown: a background task would render outside act().
+jest.mock('../src/utils/scheduleBackgroundTask');
 
 const createTestServices = () => ({
   ...deviceServices,

@@ -1,7 +1,19 @@
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useClockTicks } from '../hooks/useClockTicks';
+import { createStoreReplica } from '../store/createStoreReplica';
+import { scheduleBackgroundTask } from '../utils/scheduleBackgroundTask';
 import { openDeviceStore } from './openDeviceStore';
 import { useToast } from './ToastContext';
+
+// Long enough for the response to the latest action to be on screen.
+const DEFERRED_SYNC_DELAY_MS = 500;
 
 const StoreContext = createContext(null);
 
@@ -25,6 +37,29 @@ export const StoreProvider = ({ children }) => {
 
 /** Returns `{ getState, subscribe, dispatch, saveChanges }`. */
 export const useStore = () => useContext(StoreContext);
+
+/** While `isDeferred`, `children` receive state changes in a background task instead of at once. */
+export const DeferredStoreProvider = ({ isDeferred, children }) => {
+  const store = useStore();
+  const [replica] = useState(() => createStoreReplica(store));
+
+  useLayoutEffect(() => {
+    replica.syncState();
+    if (!isDeferred) return store.subscribe(replica.syncState);
+
+    let cancelSync;
+    const unsubscribe = store.subscribe(() => {
+      cancelSync?.();
+      cancelSync = scheduleBackgroundTask(replica.syncState, DEFERRED_SYNC_DELAY_MS);
+    });
+    return () => {
+      cancelSync?.();
+      unsubscribe();
+    };
+  }, [store, replica, isDeferred]);
+
+  return <StoreContext value={replica}>{children}</StoreContext>;
+};
 
 export const useDispatch = () => useStore().dispatch;
 

@@ -9,9 +9,9 @@ export const useMountedTabKeys = ({ routes, index: focusedIndex }) => {
   const [visitedIndexes, setVisitedIndexes] = useState([focusedIndex]);
   const preloadedCount = usePreloadedCount(routes.length);
 
-  if (!visitedIndexes.includes(focusedIndex)) setVisitedIndexes([...visitedIndexes, focusedIndex]);
+  const isMounted = (index) => index < preloadedCount || visitedIndexes.includes(index);
 
-  return routes
-    .filter((_, index) => index < preloadedCount || visitedIndexes.includes(index))
-    .map(({ key }) => key);
+  if (!isMounted(focusedIndex)) setVisitedIndexes([...visitedIndexes, focusedIndex]);
+
+  return routes.filter((_, index) => isMounted(index)).map(({ key }) => key);
 };

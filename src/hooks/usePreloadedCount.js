@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
+import { scheduleBackgroundTask } from '../utils/scheduleBackgroundTask';
 
-const PRELOAD_INTERVAL_MS = 400;
+const PRELOAD_INTERVAL_MS = 100;
 
 /** Counts from 1 to `itemCount`, one step per interval, each in an interruptible render. */
 export const usePreloadedCount = (itemCount) => {
@@ -8,11 +9,10 @@ export const usePreloadedCount = (itemCount) => {
 
   useEffect(() => {
     if (preloadedCount === itemCount) return undefined;
-    const timeoutId = setTimeout(
+    return scheduleBackgroundTask(
       () => startTransition(() => setPreloadedCount(preloadedCount + 1)),
       PRELOAD_INTERVAL_MS,
     );
-    return () => clearTimeout(timeoutId);
   }, [preloadedCount, itemCount]);
 
   return preloadedCount;

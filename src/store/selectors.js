@@ -24,10 +24,14 @@ export const selectXp = (state) => state.profile.xp;
 
 export const selectLevelProgress = createSelector([selectXp], getLevelProgress);
 
-export const selectCurrentStreak = (state) =>
-  getCurrentStreak(state.profile, selectLocalDate(state));
+const selectProfile = (state) => state.profile;
 
-export const selectIsActiveToday = (state) => isActiveOnDate(state.profile, selectLocalDate(state));
+export const selectCurrentStreak = createSelector(
+  [selectProfile, selectLocalDate],
+  getCurrentStreak,
+);
+
+export const selectIsActiveToday = createSelector([selectProfile, selectLocalDate], isActiveOnDate);
 
 export const selectAchievementProgress = (state) => state.achievementProgress;
 

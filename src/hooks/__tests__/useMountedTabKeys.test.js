@@ -22,7 +22,7 @@ it('keeps a visited tab after it loses focus', () => {
 
 it('preloads one tab at a time', () => {
   const { result } = renderMountedKeys();
-  act(() => jest.advanceTimersByTime(400));
+  act(() => jest.advanceTimersByTime(100));
 
   expect(result.current).toEqual(['first', 'second']);
 });
