@@ -17,7 +17,7 @@ const Chip = ({ label, icon, isSelected, color = 'primary', style, ...touchableP
       aria-checked={isSelected}
       style={[
         tw`flex-row items-center justify-center gap-1.5 rounded-full border px-4`,
-        isSelected ? tw`border-${color} bg-${color}` : tw`border-border bg-surface`,
+        isSelected ? tw.style(`border-${color} bg-${color}`) : tw`border-border bg-surface`,
         style,
       ]}
       {...touchableProps}

@@ -12,7 +12,10 @@ const Notice = ({ tone = 'info', icon, title, message, isAlert = false, children
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[tw`flex-row gap-2.5 rounded-xl border border-${tone}/40 bg-${tone}/10 p-3`, style]}
+      style={[
+        tw.style(`flex-row gap-2.5 rounded-xl border border-${tone}/40 bg-${tone}/10 p-3`),
+        style,
+      ]}
     >
       <Icon name={icon ?? ICON_BY_TONE[tone]} size={20} color={tone} />
       <View style={tw`flex-1 gap-1`}>

@@ -15,7 +15,7 @@ const ProgressBar = ({ label, fraction, color = 'primary', style }) => {
       aria-valuenow={percentage}
       style={[tw`h-2 overflow-hidden rounded-full bg-raised`, style]}
     >
-      <View style={[tw`h-full rounded-full bg-${color}`, { width: `${percentage}%` }]} />
+      <View style={[tw.style(`h-full rounded-full bg-${color}`), { width: `${percentage}%` }]} />
     </View>
   );
 };

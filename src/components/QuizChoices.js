@@ -37,7 +37,7 @@ const QuizChoice = ({ text, state, onPress, style }) => {
       onPress={onPress}
       style={[
         tw`flex-row items-center gap-1.5 px-3 py-2.5`,
-        tone && tw`border-${tone} bg-${tone}/10`,
+        tone && tw.style(`border-${tone} bg-${tone}/10`),
         style,
       ]}
     >

@@ -20,7 +20,7 @@ const QuizProgress = ({ answers, questionIndex, questionCount }) => (
   >
     {Array.from({ length: questionCount }, (_, index) => {
       const color = getSegmentColor(answers[index], index === questionIndex);
-      return <View key={index} style={tw`h-1.5 flex-1 rounded-full bg-${color}`} />;
+      return <View key={index} style={tw.style(`h-1.5 flex-1 rounded-full bg-${color}`)} />;
     })}
     <AppText variant="mono" color="muted" style={tw`min-w-11 text-right text-[13px]`}>
       {questionIndex + 1}/{questionCount}
