@@ -13,6 +13,8 @@ const { hostname, searchParams } = new URL(location.href);
 const services = {
   Pager: ScrollViewPager,
   files: browserFiles,
+  // A browser's screen reader speaks a toast through its `status` role.
+  queueAnnouncement: () => {},
   readSolverTableBytes: fetchSolverTableBytes,
   tokenStore: browserTokenStore,
   ...createDevServices({

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useImmersiveMode } from '../contexts/ImmersiveModeContext';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -7,6 +8,7 @@ import IconButton from './IconButton';
 /** A scrim and a bottom panel that stays above the keyboard. `footer` does not scroll. */
 const SheetLayout = ({ title, onClose, onScrimPress = onClose, footer, children }) => {
   const insets = useSafeAreaInsets();
+  useImmersiveMode();
 
   return (
     <KeyboardAvoidingView

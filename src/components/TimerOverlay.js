@@ -21,7 +21,7 @@ const TimerOverlay = ({ timerState, sendEvent }) => {
   const insets = useSafeAreaInsets();
   const isInspecting = Boolean(timerState.inspectionInstant);
   const cancelAttempt = () => sendEvent('attemptCanceled');
-  useImmersiveMode(true);
+  useImmersiveMode();
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={cancelAttempt}>

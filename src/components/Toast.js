@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useServices } from '../contexts/ServicesContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { tw } from '../utils/tw';
 import AppText from './AppText';
@@ -14,7 +15,8 @@ const Toast = ({ toast, onDismiss }) => {
   const { id, title, message, icon, tone = 'info', action } = toast;
   const durationMs = action || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
-  useAnnouncement([title, message]);
+  // An unlock arrives with the quiz explanation or the solve time that earned it.
+  useAnnouncement([title, message], useServices().queueAnnouncement);
 
   useEffect(() => {
     const timeoutId = setTimeout(() => onDismiss(id), durationMs);
@@ -29,7 +31,9 @@ const Toast = ({ toast, onDismiss }) => {
   return (
     <View
       role="status"
-      style={tw`min-h-12 flex-row items-center gap-3 rounded-xl border border-${tone}/60 bg-raised px-3`}
+      style={tw.style(
+        `min-h-12 flex-row items-center gap-3 rounded-xl border border-${tone}/60 bg-raised px-3`,
+      )}
     >
       <Icon name={icon ?? ICON_BY_TONE[tone]} color={tone} />
       <View style={tw`flex-1 py-2`}>

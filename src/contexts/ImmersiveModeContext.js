@@ -1,29 +1,27 @@
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createContext, startTransition, useContext, useLayoutEffect, useState } from 'react';
 
 const IsImmersiveContext = createContext(false);
-const SetIsImmersiveContext = createContext(null);
+const SetOverlayCountContext = createContext(null);
 
 export const ImmersiveModeProvider = ({ children }) => {
-  const [isImmersive, setIsImmersive] = useState(false);
+  const [overlayCount, setOverlayCount] = useState(0);
 
   return (
-    <SetIsImmersiveContext value={setIsImmersive}>
-      <IsImmersiveContext value={isImmersive}>{children}</IsImmersiveContext>
-    </SetIsImmersiveContext>
+    <SetOverlayCountContext value={setOverlayCount}>
+      <IsImmersiveContext value={overlayCount > 0}>{children}</IsImmersiveContext>
+    </SetOverlayCountContext>
   );
 };
 
 export const useIsImmersive = () => useContext(IsImmersiveContext);
 
-/** Hides the tab bar and defers toasts while `isEnabled` is true. */
-export const useImmersiveMode = (isEnabled) => {
-  const setIsImmersive = useContext(SetIsImmersiveContext);
+/** While the calling overlay is mounted, toasts wait and screen readers skip the tab bar. */
+export const useImmersiveMode = () => {
+  const setOverlayCount = useContext(SetOverlayCountContext);
 
   useLayoutEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    setIsImmersive(true);
-    return () => setIsImmersive(false);
-  }, [isEnabled, setIsImmersive]);
+    setOverlayCount((count) => count + 1);
+    // The uncovered screen paints before a queued toast renders.
+    return () => startTransition(() => setOverlayCount((count) => count - 1));
+  }, [setOverlayCount]);
 };

@@ -1,30 +1,23 @@
-import { act, fireEvent, renderHookAsync, screen } from '@testing-library/react-native';
-import { ImmersiveModeProvider, useImmersiveMode } from '../../contexts/ImmersiveModeContext';
-import { ToastProvider, useToast } from '../../contexts/ToastContext';
-import ToastHost from '../ToastHost';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import ToastProviders from '../../../test/ToastProviders';
+import { useToast } from '../../contexts/ToastContext';
+import BottomSheet from '../BottomSheet';
 
-const Providers = ({ children }) => (
-  <ToastProvider>
-    <ImmersiveModeProvider>
-      {children}
-      <ToastHost />
-    </ImmersiveModeProvider>
-  </ToastProvider>
-);
-
-const useToastInMode = (isImmersive) => {
-  useImmersiveMode(isImmersive);
-  return useToast();
+const ToastSource = ({ toasts, children }) => {
+  const showToast = useToast();
+  useEffect(() => toasts.forEach(showToast), [toasts, showToast]);
+  return children;
 };
 
-const renderToasts = async (toasts, { isImmersive = false } = {}) => {
-  const hook = await renderHookAsync(useToastInMode, {
-    wrapper: Providers,
-    initialProps: isImmersive,
-  });
-  await act(async () => toasts.forEach(hook.result.current));
-  return hook;
-};
+const renderToasts = (toasts, overlays) =>
+  renderAsync(<ToastSource toasts={toasts}>{overlays}</ToastSource>, { wrapper: ToastProviders });
+
+const replaceOverlays = (overlays) =>
+  screen.rerenderAsync(<ToastSource toasts={[]}>{overlays}</ToastSource>);
+
+const createSheet = (title) => <BottomSheet key={title} title={title} />;
 
 const advanceTime = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
 
@@ -51,10 +44,23 @@ it('offers an action ahead of queued toasts', async () => {
   expect(action.onPress).toHaveBeenCalledTimes(1);
 });
 
-it('defers a toast until immersive mode ends', async () => {
-  const { rerenderAsync } = await renderToasts([{ message: 'First' }], { isImmersive: true });
-  expect(screen.queryByText('First')).toBeNull();
+it('keeps a toast until the open sheet closes', async () => {
+  await renderToasts([{ message: 'Not saved' }], [createSheet('Sessions')]);
   await advanceTime(60_000);
-  await rerenderAsync(false);
-  expect(screen.getByText('First')).toBeOnTheScreen();
+  await replaceOverlays([]);
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
+it('shows no toast while one of two sheets remains open', async () => {
+  await renderToasts([{ message: 'Not saved' }], [createSheet('First'), createSheet('Second')]);
+  await replaceOverlays([createSheet('First')]);
+  expect(screen.queryByText('Not saved', { includeHiddenElements: true })).toBeNull();
+});
+
+it("queues a toast's announcement behind the current speech", async () => {
+  await renderToasts([{ title: 'Achievement unlocked', message: 'On the Clock' }]);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Achievement unlocked. On the Clock',
+    { queue: true },
+  );
 });

@@ -5,24 +5,19 @@ import { AppState } from 'react-native';
 import { createSolveAction } from '../../../test/actions';
 import { advanceToMidnight, setLocalDate } from '../../../test/fakeClock';
 import { readStoredState, seedStorage } from '../../../test/seedStorage';
-import ToastHost from '../../components/ToastHost';
+import ToastProviders from '../../../test/ToastProviders';
 import { formatRecordKey } from '../../store/persistence/storageKeys';
 import { selectLocalDate, selectXp } from '../../store/selectors';
-import { ImmersiveModeProvider } from '../ImmersiveModeContext';
 import { StoreProvider, useDispatch, useSelector } from '../StoreContext';
-import { ToastProvider } from '../ToastContext';
 
 // Unlocks "On the Clock" and no speed achievement.
 const SLOW_SOLVE = createSolveAction(150_000);
 const TOAST_DURATION_MS = 3000;
 
 const Providers = ({ children }) => (
-  <ToastProvider>
-    <ImmersiveModeProvider>
-      <StoreProvider>{children}</StoreProvider>
-      <ToastHost />
-    </ImmersiveModeProvider>
-  </ToastProvider>
+  <ToastProviders>
+    <StoreProvider>{children}</StoreProvider>
+  </ToastProviders>
 );
 
 const renderSelector = async (selector = selectXp) => {
