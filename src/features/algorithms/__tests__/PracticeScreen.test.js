@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { readStoredState, seedStorage } from '../../../../test/seedStorage';
 import { pressPad, timeSolve, touchPad } from '../../../../test/timerTouches';
