@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -14,10 +15,15 @@ import AchievementTile from './AchievementTile';
 const AchievementGrid = () => {
   const unlockedCount = useSelector(selectUnlockedAchievementCount);
   const [selectedAchievement, setSelectedAchievement] = useState(null);
+  // The later groups start off screen, so they render once the tab has been shown.
+  const [groupCount, setGroupCount] = useState(1);
+  useFocusEffect(
+    useCallback(() => startTransition(() => setGroupCount(ACHIEVEMENT_GROUPS.length)), []),
+  );
 
   return (
     <Section title="Achievements" detail={`${unlockedCount} of ${ACHIEVEMENTS.length}`}>
-      {ACHIEVEMENT_GROUPS.map(({ category, title, achievements }) => (
+      {ACHIEVEMENT_GROUPS.slice(0, groupCount).map(({ category, title, achievements }) => (
         <Card key={category} style={tw`mb-1 px-1 pb-1.5`}>
           <AppText role="heading" variant="label" style={tw`mb-1 px-2.5`}>
             {title}

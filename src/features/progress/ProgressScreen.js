@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import Card from '../../components/Card';
 import LevelSummary from '../../components/LevelSummary';
 import Screen from '../../components/Screen';
@@ -9,21 +8,16 @@ import DashboardFigures from './DashboardFigures';
 import LevelPath from './LevelPath';
 import SolveTrend from './SolveTrend';
 
-const ProgressScreen = () => {
-  // The 29 rings are mostly off screen, so they render after the first frame.
-  const isGridRendered = useDeferredValue(true, false);
-
-  return (
-    <Screen title="Progress" headerActions={<SettingsButton />}>
-      <Card style={tw`gap-3`}>
-        <LevelSummary />
-        <LevelPath />
-      </Card>
-      <DashboardFigures />
-      <SolveTrend />
-      {isGridRendered && <AchievementGrid />}
-    </Screen>
-  );
-};
+const ProgressScreen = () => (
+  <Screen title="Progress" headerActions={<SettingsButton />}>
+    <Card style={tw`gap-3`}>
+      <LevelSummary />
+      <LevelPath />
+    </Card>
+    <DashboardFigures />
+    <SolveTrend />
+    <AchievementGrid />
+  </Screen>
+);
 
 export default ProgressScreen;
