@@ -6,11 +6,11 @@ import NoResults from './NoResults';
 import ResultCount from './ResultCount';
 import { useAlgorithmResults } from './useAlgorithmResults';
 
-// Each row draws a diagram, so few are mounted: 1 screenful at first, then 1 on either side.
+// Each row draws a diagram, so few are mounted: 1 screenful at first, then 3/4 on either side.
 const INITIAL_ROW_COUNT = 8;
-const WINDOW_SCREEN_COUNT = 3;
+const WINDOW_SCREEN_COUNT = 2.5;
 // A touch waits for the batch that is rendering.
-const ROWS_PER_BATCH = 2;
+const ROWS_PER_BATCH = 4;
 
 // With index keys, a new search updates the mounted rows instead of replacing them.
 const getRowKey = (_, index) => String(index);
