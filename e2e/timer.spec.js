@@ -72,6 +72,20 @@ test('stopping with two fingers records one solve, ended by the first', async ({
   await expect(page.getByRole('button', { name: /^Solve \d/ })).toHaveText([/^8\.00/]);
 });
 
+test('a second finger on the tab bar during the hold does not leave the timer', async ({
+  page,
+}) => {
+  await openTimer(page);
+  const dispatchTouch = await createTouchDispatcher(page);
+  const padFinger = { id: 0, ...(await getCenter(page.getByLabel('Start timer'))) };
+  const tabFinger = { id: 1, ...(await getCenter(page.getByRole('tab', { name: 'Quiz' }))) };
+
+  await dispatchTouch('touchStart', [padFinger]);
+  await dispatchTouch('touchStart', [padFinger, tabFinger]);
+
+  await expect(page.getByText('Release to start', { exact: true })).toBeVisible();
+});
+
 test('a double tap on the delete icon of a session does not confirm the deletion', async ({
   page,
 }) => {
