@@ -21,7 +21,7 @@ export const useCubeDraft = () => {
   const storeDraft = ({ facelets, scramble }) =>
     dispatch({ type: 'solverDraftChanged', facelets, scramble });
 
-  // Reading the store keeps the edit functions stable, so a tap re-renders only its own facelet.
+  // Reading the store keeps the edit functions stable, so unchanged facelet buttons stay memoized.
   const getLatestDraft = () => selectDraft(getState()) ?? BLANK_DRAFT;
 
   const changeDraft = (nextDraft) => {
