@@ -1,5 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 const which = require('which');
+const { TEST_SEED } = require('./test/testSeed');
 
 const PREVIEW_PORT = 8083;
 const EXPORT_DIRECTORY = 'dev/browser/dist';
@@ -26,6 +27,9 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [`--js-flags=--random-seed=${TEST_SEED}`],
+    },
   },
 });

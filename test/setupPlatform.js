@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSeededRandom } from '../src/cube/random';
+import { TEST_SEED } from './testSeed';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,4 +23,5 @@ global.cancelIdleCallback = (timeoutId) => clearTimeout(timeoutId);
 beforeEach(async () => {
   await AsyncStorage.clear();
   jest.clearAllMocks();
+  jest.spyOn(Math, 'random').mockImplementation(createSeededRandom(TEST_SEED));
 });

@@ -5,7 +5,9 @@ import { createPremiumAction } from '../../../../test/actions';
 import { answerQuestion, answerQuiz, getVisibleQuestion } from '../../../../test/answerQuiz';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { readStoredState, seedStorage } from '../../../../test/seedStorage';
+import { YELLOW_TOP_FACELETS, applyNotation } from '../../../cube/facelets';
 import { QUIZ_QUESTIONS } from '../../../domain/quizQuestions';
+import { describeDiagram } from '../../../utils/diagramDescriptions';
 import { getSpokenText } from '../../../utils/inlineNotation';
 
 const TestAdBanner = () => <Text>Test banner</Text>;
@@ -114,8 +116,10 @@ describe('quiz question', () => {
 
   it('describes the stickers of a diagram to a screen reader', async () => {
     await renderSession('next_step');
+    const { setup, view } = getVisibleQuestion(QUIZ_QUESTIONS).figure;
+    const expectedLabel = describeDiagram(applyNotation(YELLOW_TOP_FACELETS, setup), view);
 
-    expect(screen.getByRole('img', { name: /^Top face: (\w+, ){4}yellow/ })).toBeVisible();
+    expect(screen.getByRole('img', { name: expectedLabel })).toBeVisible();
   });
 });
 
