@@ -7,8 +7,10 @@ import ResultCount from './ResultCount';
 import { useAlgorithmResults } from './useAlgorithmResults';
 
 // Each row draws a diagram, so few are mounted: 1 screenful at first, then 3/4 on either side.
-const INITIAL_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 7;
 const WINDOW_SCREEN_COUNT = 2.5;
+// A keystroke redraws every mounted row. A drag blurs the field, which restores the larger window.
+const SEARCH_WINDOW_SCREEN_COUNT = 1;
 // A touch waits for the batch that is rendering.
 const ROWS_PER_BATCH = 4;
 
@@ -17,7 +19,7 @@ const getRowKey = (_, index) => String(index);
 
 const renderRow = ({ item }) => <AlgorithmRow algorithm={item} />;
 
-const AlgorithmList = ({ query, filterId, onClearFilter }) => {
+const AlgorithmList = ({ query, filterId, isSearchFocused, onClearFilter }) => {
   const listRef = useRef(null);
   const { results, unfilteredCount } = useAlgorithmResults(query, filterId);
 
@@ -33,7 +35,7 @@ const AlgorithmList = ({ query, filterId, onClearFilter }) => {
       keyExtractor={getRowKey}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}
-      windowSize={WINDOW_SCREEN_COUNT}
+      windowSize={isSearchFocused ? SEARCH_WINDOW_SCREEN_COUNT : WINDOW_SCREEN_COUNT}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -7,6 +7,7 @@ import SearchField from './SearchField';
 const AlgorithmsScreen = () => {
   const [query, setQuery] = useState('');
   const [filterId, setFilterId] = useState(null);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   // The field and the chips update first; the list follows in an interruptible render.
   const deferredQuery = useDeferredValue(query);
   const deferredFilterId = useDeferredValue(filterId);
@@ -14,11 +15,12 @@ const AlgorithmsScreen = () => {
 
   return (
     <Screen title="Algorithms" isScrollable={false}>
-      <SearchField query={query} onChange={setQuery} />
+      <SearchField query={query} onChange={setQuery} onFocusChange={setIsSearchFocused} />
       <FilterChips filterId={filterId} onChange={setFilterId} />
       <AlgorithmList
         query={deferredQuery.trim()}
         filterId={deferredFilterId}
+        isSearchFocused={isSearchFocused}
         onClearFilter={clearFilter}
       />
     </Screen>

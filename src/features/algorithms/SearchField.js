@@ -3,7 +3,7 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import { COLORS, tw } from '../../utils/tw';
 
-const SearchField = ({ query, onChange }) => (
+const SearchField = ({ query, onChange, onFocusChange }) => (
   <View style={tw`mx-4 justify-center`}>
     <TextInput
       role="searchbox"
@@ -11,6 +11,8 @@ const SearchField = ({ query, onChange }) => (
       placeholder="Name, number or moves"
       value={query}
       onChangeText={onChange}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
