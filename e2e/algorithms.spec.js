@@ -41,6 +41,7 @@ test.describe('a search with many results', () => {
   test('mounts rows below the viewport after a drag', async ({ page }) => {
     await dragFingers(page, [{ from: { x: 200, y: 400 }, to: { x: 200, y: 360 } }]);
 
+    // The drag reveals at most 1 more row, so this index stays below the viewport.
     await expect(getFavoriteButtons(page).nth(VISIBLE_ROW_COUNT + 2)).toBeAttached();
   });
 });
